@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fields';
+import { hubPortSchema, idSchema, timestampSchema } from './fields';
+
+export const joinCodeDocumentSchema = z.object({ classId: idSchema, teacherId: z.string() });
+
+export const classSchema = z.object({
+  name: z.string(),
+  teacherId: z.string(),
+  hubHost: z.string(),
+  hubPort: hubPortSchema,
+});
+
+export const nameReservationSchema = z.object({ studentId: idSchema });
 
 export const membershipSchema = z.object({
   role: z.literal('student'),

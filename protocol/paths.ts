@@ -10,12 +10,15 @@ export type ClassCollection =
   | 'transfers'
   | 'frames';
 
+export const CLASSES_PATH = 'classes';
+export const JOIN_CODES_PATH = 'joinCodes';
+
 export function getJoinCodePath(joinCode: string): string {
-  return `joinCodes/${joinCode}`;
+  return `${JOIN_CODES_PATH}/${joinCode}`;
 }
 
 export function getClassPath(classId: string): string {
-  return `classes/${classId}`;
+  return `${CLASSES_PATH}/${classId}`;
 }
 
 export function getCollectionPath(classId: string, collection: ClassCollection): string {
@@ -36,4 +39,8 @@ export function getAckPath(classId: string, commandId: string, studentId: string
 
 export function getChunksPath(classId: string, studentId: string): string {
   return `${getDocumentPath(classId, 'frames', studentId)}/chunks`;
+}
+
+export function getWrongCodesPath(counterId: string): string {
+  return `wrongCodeCounters/${counterId}/wrongCodes`;
 }
