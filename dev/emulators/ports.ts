@@ -20,3 +20,18 @@ export const TEST_PORTS: Ports = {
   hub: 18765,
   preview: 18082,
 };
+
+export const LOOPBACK_HOST = '127.0.0.1';
+
+/** Where a client reaches one set of emulators. */
+export interface EmulatorAddress {
+  host: string;
+  ports: Ports;
+}
+
+export const TEST_EMULATORS: EmulatorAddress = { host: LOOPBACK_HOST, ports: TEST_PORTS };
+
+/** Selects the emulators for the hub or preview page whose `location.port` is `pagePort`. */
+export function getPortsForPage(pagePort: string): Ports {
+  return Object.values(DEV_PORTS).includes(Number(pagePort)) ? DEV_PORTS : TEST_PORTS;
+}

@@ -1,0 +1,65 @@
+import { execSync } from 'node:child_process';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, type Ports } from '@dev/emulators/ports';
+import firebaseJson from '../../firebase.json';
+import { checkPrerequisites } from './preflight';
+import type { ServerProcess } from './supervisor';
+
+interface BackendOptions {
+  listenHost: string;
+  ports: Ports;
+  /** Receives the generated firebase.json and the Firebase CLI's debug logs. */
+  outputDirectory: string;
+}
+
+/** The Firebase CLI reads ports only from a config file, so each set of ports gets its own. */
+function createFirebaseConfig({ listenHost, ports, outputDirectory }: BackendOptions): object {
+  // The CLI's internal servers also get ports derived from `ports`, or two instances would compete for the defaults.
+  const internalPortBase = ports.storage + 10;
+  return {
+    firestore: { rules: path.resolve(firebaseJson.firestore.rules) },
+    functions: {
+      ...firebaseJson.functions,
+      source: path.relative(outputDirectory, firebaseJson.functions.source),
+    },
+    emulators: {
+      auth: { host: listenHost, port: ports.auth },
+      functions: { host: listenHost, port: ports.functions },
+      firestore: { host: listenHost, port: ports.firestore, websocketPort: internalPortBase },
+      hub: { host: LOOPBACK_HOST, port: internalPortBase + 1 },
+      logging: { host: LOOPBACK_HOST, port: internalPortBase + 2 },
+      eventarc: { host: LOOPBACK_HOST, port: internalPortBase + 3 },
+      tasks: { host: LOOPBACK_HOST, port: internalPortBase + 4 },
+      ui: { enabled: false },
+      // The rules tests use project ids of their own.
+      singleProjectMode: false,
+    },
+  };
+}
+
+/** Builds the functions, and returns the processes of the Firebase emulators and the Storage stand-in. */
+export function prepareBackendServers(options: BackendOptions): ServerProcess[] {
+  const { listenHost, ports, outputDirectory } = options;
+  checkPrerequisites();
+  execSync('npm run build:functions', { stdio: 'pipe' });
+  mkdirSync(outputDirectory, { recursive: true });
+  writeFileSync(
+    path.join(outputDirectory, 'firebase.json'),
+    JSON.stringify(createFirebaseConfig(options), null, 2),
+  );
+
+  return [
+    {
+      name: 'emulators',
+      command: `firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only auth,firestore,functions`,
+      cwd: outputDirectory,
+      ports: [ports.auth, ports.firestore, ports.functions],
+    },
+    {
+      name: 'storage',
+      command: `tsx dev/storage/serve.ts --host ${listenHost} --port ${ports.storage}`,
+      ports: [ports.storage],
+    },
+  ];
+}
