@@ -4,6 +4,8 @@ import { foldText, removeInvisibleCharacters } from './text';
 
 // The Zhuyin ㄧ and the prolonged sound mark are typed in place of a hyphen.
 const CODE_SEPARATOR_PATTERN = /[\p{Dash}ㄧー]/gu;
+// Chinese keyboards offer the ideographic full stop and middle dots in place of a period.
+const HOST_DOT_PATTERN = /[。·‧・]/g;
 const HOST_PATTERN = /^[a-z0-9_-]+(\.[a-z0-9_-]+)*$/;
 const MAX_TYPED_LENGTH = 300;
 
@@ -13,7 +15,7 @@ function normalizeJoinCode(text: string): string {
 
 function normalizeHost(text: string): string {
   return removeInvisibleCharacters(foldText(text))
-    .replace(/。/g, '.')
+    .replace(HOST_DOT_PATTERN, '.')
     .replace(/^https?:\/\//, '')
     .replace(/\.?(:\d+)?(\/.*)?$/, '');
 }
