@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { listProxyPorts } from '@dev/emulators/firestoreProxyPorts';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, type Ports } from '@dev/emulators/ports';
 import firebaseJson from '../../firebase.json';
 import { checkPrerequisites } from './preflight';
@@ -55,6 +56,11 @@ export function prepareBackendServers(options: BackendOptions): ServerProcess[] 
       command: `firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only auth,firestore,functions`,
       cwd: outputDirectory,
       ports: [ports.auth, ports.firestore, ports.functions],
+    },
+    {
+      name: 'firestore-proxies',
+      command: `tsx dev/emulators/serveFirestoreProxies.ts --host ${listenHost} --port ${ports.firestore}`,
+      ports: listProxyPorts(ports.firestore),
     },
     {
       name: 'storage',

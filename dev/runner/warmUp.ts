@@ -1,10 +1,8 @@
 import { withTimeout } from 'es-toolkit';
-import { doc, onSnapshot } from 'firebase/firestore';
 import waitOn from 'wait-on';
 import { EMULATOR_PROJECT_ID, type EmulatorAddress } from '@dev/emulators/ports';
 import { createTestClass, type TestClass } from '@dev/hub/testClass';
 import { callableSchemas, FUNCTIONS_REGION } from '@protocol/callables';
-import { getDocumentPath } from '@protocol/paths';
 import { STARTUP_TIMEOUT_MS } from './supervisor';
 
 function waitForFunctions({ host, ports }: EmulatorAddress): Promise<void> {
@@ -20,19 +18,6 @@ function waitForFunctions({ host, ports }: EmulatorAddress): Promise<void> {
   });
 }
 
-function waitForRevocation({ session, classId }: TestClass, studentId: string): Promise<void> {
-  const membership = doc(session.firestore, getDocumentPath(classId, 'memberships', studentId));
-  return new Promise((resolve, reject) => {
-    onSnapshot(
-      membership,
-      (snapshot) => {
-        if (snapshot.get('status') === 'kicked') resolve();
-      },
-      reject,
-    );
-  });
-}
-
 async function callEveryFunction(testClass: TestClass): Promise<void> {
   const { session, teacher, classId, joinCode } = testClass;
   const joinSecret = crypto.randomUUID();
@@ -44,7 +29,7 @@ async function callEveryFunction(testClass: TestClass): Promise<void> {
     joinSecret,
   });
   await teacher.kickStudent(studentId);
-  await waitForRevocation(testClass, studentId);
+  await teacher.waitForMembershipEnd(studentId);
   await Promise.all([teacher.rotateJoinCode(), session.callFunction('leaveClass', { classId, joinSecret })]);
 }
 

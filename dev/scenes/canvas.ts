@@ -1,5 +1,12 @@
-export function createOffscreenContext(width: number, height: number): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(width, height).getContext('2d');
-  if (!context) throw new Error(`No 2D context is available for width=${width}, height=${height}.`);
+function requireContext<Context>(context: Context | null): Context {
+  if (!context) throw new Error("getContext('2d') returned null.");
   return context;
+}
+
+export function getCanvasContext(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
+  return requireContext(canvas.getContext('2d'));
+}
+
+export function createOffscreenContext(width: number, height: number): OffscreenCanvasRenderingContext2D {
+  return requireContext(new OffscreenCanvas(width, height).getContext('2d'));
 }

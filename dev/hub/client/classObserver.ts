@@ -1,5 +1,6 @@
 import {
   collection,
+  doc,
   onSnapshot,
   orderBy,
   query,
@@ -10,6 +11,7 @@ import {
 import type { ZodType } from 'zod';
 import { ackSchema, commandSchema, type Ack, type HubCommand } from '@protocol/commands';
 import {
+  hubPresenceSchema,
   linkSchema,
   membershipSchema,
   messageSchema,
@@ -21,7 +23,7 @@ import {
   type TransferDocument,
 } from '@protocol/documents';
 import { chunkSchema, type ChunkDocument } from '@protocol/frames';
-import { getChunksPath, getCollectionPath, type ClassCollection } from '@protocol/paths';
+import { getChunksPath, getCollectionPath, getHubPresencePath, type ClassCollection } from '@protocol/paths';
 
 export type WithId<Data> = Data & { id: string };
 
@@ -35,7 +37,7 @@ export interface RosterEntry {
 
 type Listener<Item> = (items: Item[]) => void;
 
-/** Each method calls `listener` with the whole list, at first and after every change. */
+/** Each observe method calls `listener` with the current value, at first and after every change. */
 export interface ClassObserver {
   /** Includes students whose membership has ended. */
   observeRoster(listener: Listener<RosterEntry>): Unsubscribe;
@@ -45,6 +47,9 @@ export interface ClassObserver {
   observeLinks(listener: Listener<WithId<LinkDocument>>): Unsubscribe;
   observeTransfers(listener: Listener<WithId<TransferDocument>>): Unsubscribe;
   observeChunks(studentId: string, listener: Listener<WithId<ChunkDocument>>): Unsubscribe;
+  /** The server time of the last stored presence heartbeat, in epoch milliseconds. */
+  observeHubTime(listener: (hubTime: number) => void): Unsubscribe;
+  waitForMembershipEnd(studentId: string): Promise<void>;
 }
 
 export function createClassObserver(
@@ -105,8 +110,19 @@ export function createClassObserver(
     };
   }
 
+  function waitForMembershipEnd(studentId: string): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = observeRoster((roster) => {
+        if (!roster.some((student) => student.studentId === studentId && student.status !== 'active')) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   return {
     observeRoster,
+    waitForMembershipEnd,
     observeCommands: (listener) =>
       observeQuery(query(getCollection('commands'), orderBy('issuedAt')), commandSchema, listener),
     observeAcks: (listener) => observeQuery(getCollection('acks'), ackSchema, listener),
@@ -117,5 +133,15 @@ export function createClassObserver(
     observeTransfers: (listener) => observeQuery(getCollection('transfers'), transferSchema, listener),
     observeChunks: (studentId, listener) =>
       observeQuery(collection(firestore, getChunksPath(classId, studentId)), chunkSchema, listener),
+    observeHubTime: (listener) =>
+      onSnapshot(
+        doc(firestore, getHubPresencePath(classId)),
+        (snapshot) => {
+          if (snapshot.exists() && !snapshot.metadata.hasPendingWrites) {
+            listener(hubPresenceSchema.parse(snapshot.data()).lastSeenAt);
+          }
+        },
+        onError,
+      ),
   };
 }

@@ -36,25 +36,30 @@ export function createCommandWriter(firestore: Firestore, classId: string): Comm
     return reference.id;
   }
 
-  async function startCapture(mode: CaptureMode, recipientIds: string[]): Promise<CaptureRequest> {
+  function createRequest(mode: CaptureMode, recipientIds: string[]): CaptureRequest {
     // A Firestore auto-id, because crypto.randomUUID() is undefined on an http page outside loopback.
-    const requestId = doc(commands).id;
+    return { requestId: doc(commands).id, mode, recipientIds };
+  }
+
+  async function sendCaptureStart({ requestId, mode, recipientIds }: CaptureRequest): Promise<void> {
     const body: CommandBody = { type: 'capture_start', payload: { requestId, mode } };
     await Promise.all(recipientIds.map((recipientId) => sendCommand(body, recipientId)));
-    return { requestId, mode, recipientIds };
   }
 
   return {
     sendCommand,
     async startPresenter({ studentId, name }) {
-      const request = await startCapture('presenting', [studentId]);
-      await sendCommand({
-        type: 'relay_start',
-        payload: { requestId: request.requestId, presenterId: studentId, presenterName: name },
-      });
+      const request = createRequest('presenting', [studentId]);
+      const payload = { requestId: request.requestId, presenterId: studentId, presenterName: name };
+      // Both writes are queued at once, so the relay_stop of a declined request cannot precede relay_start.
+      await Promise.all([sendCaptureStart(request), sendCommand({ type: 'relay_start', payload })]);
       return request;
     },
-    startDemo: (studentIds = [ALL_RECIPIENTS]) => startCapture('demo', studentIds),
+    async startDemo(studentIds = [ALL_RECIPIENTS]) {
+      const request = createRequest('demo', studentIds);
+      await sendCaptureStart(request);
+      return request;
+    },
     async stopRequest({ requestId, mode, recipientIds }) {
       const payload = { requestId };
       const writes = recipientIds.map((recipientId) =>

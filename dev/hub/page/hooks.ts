@@ -1,0 +1,31 @@
+import { createContext, use, useState } from 'react';
+import { useStore } from 'zustand';
+import type { HubState } from '../client/hubController';
+import type { HubConnection } from './connectHub';
+import { showError } from './errorStore';
+
+export const HubContext = createContext<HubConnection | null>(null);
+
+export function useHub(): HubConnection {
+  const connection = use(HubContext);
+  if (!connection) throw new Error('useHub() requires a HubContext provider.');
+  return connection;
+}
+
+export function useHubState(): HubState {
+  return useStore(useHub().controller.store);
+}
+
+/** Returns whether an action is pending, and a function that runs one and shows `failureMessage` if it rejects. */
+export function useAction(failureMessage: string): [boolean, (action: () => Promise<unknown>) => void] {
+  const [isPending, setIsPending] = useState(false);
+
+  function runAction(action: () => Promise<unknown>): void {
+    setIsPending(true);
+    action()
+      .catch((error: unknown) => showError(failureMessage, error))
+      .finally(() => setIsPending(false));
+  }
+
+  return [isPending, runAction];
+}
