@@ -1,0 +1,6 @@
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
+
+// Only the React Native build exports this function, and the package's types describe the browser build.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
