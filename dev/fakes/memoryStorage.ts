@@ -1,0 +1,16 @@
+import type { KeyValueStorage } from '@/device/device';
+
+export interface MemoryStorage extends KeyValueStorage {
+  entries: Map<string, string>;
+}
+
+export function createMemoryStorage(): MemoryStorage {
+  const entries = new Map<string, string>();
+  return {
+    entries,
+    getAllKeys: async () => [...entries.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+  };
+}

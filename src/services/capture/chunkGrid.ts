@@ -1,0 +1,47 @@
+import { MAX_CHUNK_COUNT } from '@protocol/limits';
+
+export const DEFAULT_CHUNK_SIZE: ChunkSize = { chunkWidth: 320, chunkHeight: 160 };
+/** Chunks that align with JPEG blocks compress to the same pixels as a whole frame, so they show no seam. */
+const JPEG_BLOCK_SIZE = 16;
+
+export interface FrameSize {
+  width: number;
+  height: number;
+}
+
+export interface ChunkSize {
+  chunkWidth: number;
+  chunkHeight: number;
+}
+
+export interface Rectangle extends FrameSize {
+  x: number;
+  y: number;
+}
+
+/** The default size, made taller where a frame would exceed MAX_CHUNK_COUNT. */
+export function getChunkSize({ width, height }: FrameSize): ChunkSize {
+  const { chunkWidth, chunkHeight } = DEFAULT_CHUNK_SIZE;
+  const maxRowCount = Math.floor(MAX_CHUNK_COUNT / Math.ceil(width / chunkWidth));
+  const minChunkHeight = Math.ceil(height / maxRowCount / JPEG_BLOCK_SIZE) * JPEG_BLOCK_SIZE;
+  return { chunkWidth, chunkHeight: Math.max(chunkHeight, minChunkHeight) };
+}
+
+/** The row-major grid. The last column and row are clamped to the frame. */
+export function getChunkRectangles(
+  { width, height }: FrameSize,
+  { chunkWidth, chunkHeight }: ChunkSize,
+): Rectangle[] {
+  const rectangles: Rectangle[] = [];
+  for (let y = 0; y < height; y += chunkHeight) {
+    for (let x = 0; x < width; x += chunkWidth) {
+      rectangles.push({
+        x,
+        y,
+        width: Math.min(chunkWidth, width - x),
+        height: Math.min(chunkHeight, height - y),
+      });
+    }
+  }
+  return rectangles;
+}

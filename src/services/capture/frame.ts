@@ -1,0 +1,22 @@
+import type { FrameSize, Rectangle } from './chunkGrid';
+
+export interface FrameChunk extends Rectangle {
+  /** The index in the grid. */
+  id: string;
+  jpegBase64: string;
+}
+
+export interface Frame extends FrameSize {
+  chunks: FrameChunk[];
+}
+
+export function hasSameSize(frame: FrameSize, otherFrame: FrameSize): boolean {
+  return frame.width === otherFrame.width && frame.height === otherFrame.height;
+}
+
+/** Every chunk counts as changed when there is no previous frame of the same size. */
+export function getChangedChunks(previousFrame: Frame | null, frame: Frame): FrameChunk[] {
+  if (!previousFrame || !hasSameSize(previousFrame, frame)) return frame.chunks;
+  const previousJpegs = new Map(previousFrame.chunks.map(({ id, jpegBase64 }) => [id, jpegBase64]));
+  return frame.chunks.filter(({ id, jpegBase64 }) => previousJpegs.get(id) !== jpegBase64);
+}

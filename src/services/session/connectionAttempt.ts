@@ -1,0 +1,121 @@
+import { HEARTBEAT_INTERVAL_MS } from '@protocol/limits';
+import { getRefusalReason, type HubConnection } from '@/hub/hubClient';
+import { combineUnsubscribes, type Unsubscribe } from '@/utils/subscriptions';
+import type { ClassSession } from '../models';
+import type { ServiceContext } from '../serviceContext';
+import type { RemovalReason } from './sessionStore';
+
+/** The hub writes once per interval. The other half allows for jitter. */
+const MAX_HUB_SILENCE_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
+
+type HeartbeatStatus = 'pending' | 'succeeded' | 'hub_silent' | 'failed';
+
+/** One connection from sign-in to close, and the result of its latest heartbeat. */
+export interface ConnectionAttempt {
+  getHeartbeatStatus(): HeartbeatStatus;
+  /** Does nothing while a heartbeat is pending. */
+  sendHeartbeat(): void;
+  /** Whether a step of connecting completed since the previous call. */
+  consumeProgress(): boolean;
+  close(): void;
+}
+
+interface ConnectionAttemptOptions {
+  session: ClassSession;
+  /** Calls joinClass even when Auth still has the student. */
+  forceSignIn: boolean;
+  onHeartbeatSucceeded(connection: HubConnection): void;
+  onPermissionDenied(): void;
+  onRemoved(reason: RemovalReason): void;
+}
+
+export function startConnectionAttempt(
+  { hub, reportError }: ServiceContext,
+  options: ConnectionAttemptOptions,
+): ConnectionAttempt {
+  const { classId, studentId, joinCode, joinSecret, displayName } = options.session;
+  let connection: HubConnection | null = null;
+  let removeListeners: Unsubscribe | null = null;
+  let heartbeatStatus: HeartbeatStatus = 'pending';
+  let heartbeatServerTime = 0;
+  let hubServerTime = 0;
+  let hasProgress = false;
+  let isClosed = false;
+
+  async function restoreSignIn(): Promise<void> {
+    if (!options.forceSignIn && (await hub.getSignedInStudentId()) === studentId) return;
+    if (isClosed) return;
+    const { token } = await hub.joinClass({ classId, joinCode, joinSecret, name: displayName });
+    hasProgress = true;
+    if (!isClosed) await hub.signIn(token);
+  }
+
+  function openConnection(): HubConnection {
+    const openedConnection = hub.openConnection({
+      classId,
+      studentId,
+      getServerTime: () => heartbeatServerTime,
+      onPermissionDenied() {
+        if (!isClosed) options.onPermissionDenied();
+      },
+    });
+    removeListeners = combineUnsubscribes(
+      openedConnection.listenToHub((serverTime) => {
+        if (hubServerTime === 0) hasProgress = true;
+        hubServerTime = serverTime;
+        if (heartbeatStatus === 'hub_silent') evaluateHeartbeat(openedConnection);
+      }),
+      openedConnection.listenToMembership((status) => {
+        if (status !== 'active') options.onRemoved(status === 'replaced' ? 'replaced' : 'kicked');
+      }),
+    );
+    return openedConnection;
+  }
+
+  function evaluateHeartbeat(openedConnection: HubConnection): void {
+    heartbeatStatus = heartbeatServerTime - hubServerTime <= MAX_HUB_SILENCE_MS ? 'succeeded' : 'hub_silent';
+    hasProgress = false;
+    if (heartbeatStatus === 'succeeded') options.onHeartbeatSucceeded(openedConnection);
+  }
+
+  async function runHeartbeat(): Promise<void> {
+    heartbeatStatus = 'pending';
+    if (!connection) await restoreSignIn();
+    if (isClosed) return;
+    connection ??= openConnection();
+    heartbeatServerTime = await connection.sendHeartbeat();
+    if (!isClosed) evaluateHeartbeat(connection);
+  }
+
+  function handleFailure(error: unknown): void {
+    if (isClosed) return;
+    heartbeatStatus = 'failed';
+    const reason = getRefusalReason(error);
+    if (reason === 'membership_ended') options.onRemoved('kicked');
+    // joinClass checks the code only when it finds no membership, so the class has been deleted.
+    else if (reason === 'invalid_code') options.onRemoved('class_ended');
+    else reportError('session.heartbeat', error);
+  }
+
+  runHeartbeat().catch(handleFailure);
+
+  return {
+    getHeartbeatStatus: () => heartbeatStatus,
+    sendHeartbeat() {
+      if (heartbeatStatus !== 'pending') runHeartbeat().catch(handleFailure);
+    },
+    consumeProgress() {
+      const hadProgress = hasProgress;
+      hasProgress = false;
+      return hadProgress;
+    },
+    close() {
+      if (isClosed) return;
+      isClosed = true;
+      heartbeatStatus = 'failed';
+      hasProgress = false;
+      removeListeners?.();
+      connection?.close();
+    },
+  };
+}

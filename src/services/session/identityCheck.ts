@@ -1,0 +1,53 @@
+import { HEARTBEAT_INTERVAL_MS, STUDENT_IDLE_TIMEOUT_MS } from '@protocol/limits';
+import { CURRENT_RECORD_ID } from '@/database/database';
+import { combineUnsubscribes, runStoreEffect } from '@/utils/subscriptions';
+import type { ClassSession } from '../models';
+import type { ServiceContext } from '../serviceContext';
+
+export interface IdentityCheck {
+  confirmIdentity(): void;
+  stop(): void;
+}
+
+/** A shared tablet can change hands, so a long gap between heartbeats requires the student to confirm their name. */
+export function startIdentityCheck(
+  context: ServiceContext,
+  session: ClassSession,
+  initialLastSeenAt: Date,
+): IdentityCheck {
+  const { sessionStore, database, device, reportError } = context;
+  let lastSeenAt = initialLastSeenAt;
+
+  function checkIdleTime(): void {
+    const isIdle = Date.now() - lastSeenAt.getTime() >= STUDENT_IDLE_TIMEOUT_MS;
+    if (isIdle) sessionStore.setState({ needsIdentityConfirmation: true });
+  }
+
+  function saveLastSeenAt(): void {
+    lastSeenAt = new Date();
+    database.session
+      .writeRecord(CURRENT_RECORD_ID, { session, lastSeenAt: lastSeenAt.toISOString() })
+      .catch((error) => reportError('session.save', error));
+  }
+
+  function handleHeartbeat(): void {
+    checkIdleTime();
+    // lastSeenAt stays old until the student confirms, so a restart asks again.
+    if (!sessionStore.getState().needsIdentityConfirmation) saveLastSeenAt();
+  }
+
+  checkIdleTime();
+  const timer = setInterval(checkIdleTime, HEARTBEAT_INTERVAL_MS);
+
+  return {
+    confirmIdentity() {
+      saveLastSeenAt();
+      sessionStore.setState({ needsIdentityConfirmation: false });
+    },
+    stop: combineUnsubscribes(
+      () => clearInterval(timer),
+      device.addForegroundListener(checkIdleTime),
+      runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, handleHeartbeat),
+    ),
+  };
+}
