@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { RichEditor } from 'react-native-pell-rich-editor';
 import type { WebViewProps } from 'react-native-webview';
+import type { Unsubscribe } from '@/utils/subscriptions';
 
 export interface CameraPermission {
   /** `blocked` means that only the system settings can grant the permission. */
@@ -18,6 +19,7 @@ export interface WebViewHandle {
   goBack(): void;
   reload(): void;
   stopLoading(): void;
+  injectJavaScript(script: string): void;
 }
 
 export type DeviceWebViewProps = WebViewProps & { ref?: Ref<WebViewHandle> };
@@ -28,4 +30,6 @@ export interface DeviceViews {
   QrScanner: ComponentType<QrScannerProps>;
   WebView: ComponentType<DeviceWebViewProps>;
   RichEditor: typeof RichEditor;
+  /** Android's Back. The newest listener consumes the press. */
+  addBackListener(listener: () => void): Unsubscribe;
 }

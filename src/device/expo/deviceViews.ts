@@ -1,3 +1,4 @@
+import { BackHandler } from 'react-native';
 import { RichEditor } from 'react-native-pell-rich-editor';
 import { WebView } from 'react-native-webview';
 import type { DeviceViews } from '../deviceViews';
@@ -8,4 +9,11 @@ export const expoDeviceViews: DeviceViews = {
   QrScanner: ExpoQrScanner,
   WebView,
   RichEditor,
+  addBackListener(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
 };

@@ -78,6 +78,8 @@ export function createNoteDraft(notes: NoteService, noteId: string | null): Note
       applyEdit('title', Array.from(title.trim()).slice(0, MAX_TITLE_LENGTH).join(''));
     },
     setBodyHtml(bodyHtml) {
+      // The editor reports the restored body after a refusal, which must not clear the message.
+      if (bodyHtml === store.getState().note.bodyHtml) return true;
       const isBodyTooLarge = getUtf8ByteLength(bodyHtml) > MAX_BODY_BYTES;
       store.setState({ isBodyTooLarge });
       if (!isBodyTooLarge) applyEdit('bodyHtml', bodyHtml);

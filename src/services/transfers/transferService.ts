@@ -1,5 +1,5 @@
 import type { TransferDocument } from '@protocol/documents';
-import { union } from 'es-toolkit';
+import { invariant, union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { splitFileName } from '@/utils/fileNames';
 import { combineUnsubscribes, runStoreEffect, type Unsubscribe } from '@/utils/subscriptions';
@@ -17,8 +17,8 @@ export interface TransferService {
   /** The files that the incoming file toast reports on, oldest first. */
   toastStore: StoreApi<{ fileIds: string[] }>;
   progressStore: StoreApi<DownloadProgress>;
-  /** Returns false when the student is not in the class that offered the file. */
-  retryDownload(file: ReceivedFile): boolean;
+  /** Throws when the student is not in the class that offered the file. */
+  retryDownload(file: ReceivedFile): void;
   dismissToast(): void;
   dispose(): void;
 }
@@ -109,10 +109,10 @@ export function startTransferService(
     toastStore,
     progressStore: queue.progressStore,
     retryDownload(file) {
-      if (file.classId !== sessionStore.getState().session?.classId) return false;
+      const isInClass = file.classId === sessionStore.getState().session?.classId;
+      invariant(isInClass, `The session is not in classId=${file.classId}`);
       requeueFile(file.id);
       showInToast(file.id);
-      return true;
     },
     dismissToast,
     dispose: combineUnsubscribes(runStoreEffect(sessionStore, selectSession, receiveFiles), queue.dispose),

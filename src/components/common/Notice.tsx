@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { RADIUS, SPACING, usePalette, type Tone } from '@/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+
+interface NoticeProps {
+  title: string;
+  body?: string;
+  tone?: Tone;
+  icon?: IconName;
+  onDismiss?(): void;
+}
+
+export function Notice({
+  title,
+  body,
+  tone = 'warning',
+  icon = 'alert-circle',
+  onDismiss,
+}: NoticeProps): ReactNode {
+  const { t } = useTranslation();
+  useAnnouncement(title);
+  return (
+    <View role="alert" style={[styles.notice, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
+      <Icon name={icon} color={tone} />
+      <View style={styles.text}>
+        <AppText bold size="small" color={tone}>
+          {title}
+        </AppText>
+        {body && (
+          <AppText size="small" color={tone}>
+            {body}
+          </AppText>
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton icon="close" size={20} color={tone} label={t('common.close')} onPress={onDismiss} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, borderRadius: RADIUS.card },
+  text: { flex: 1, padding: SPACING.md },
+});

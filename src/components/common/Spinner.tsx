@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { usePalette, type ColorName } from '@/theme';
+
+/** Decorative: the text beside it says what is in progress. */
+export function Spinner({ color }: { color: ColorName }): ReactNode {
+  return <ActivityIndicator aria-hidden color={usePalette()[color]} />;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAutoDismiss } from '@/hooks/useAutoDismiss';
+import { createThemedStyles } from '@/theme';
+import { Card } from './Card';
+import { IconButton } from './IconButton';
+import { SlideIn } from './SlideIn';
+
+interface ToastProps {
+  announcement: string;
+  autoDismiss?: boolean;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+export function Toast({ announcement, autoDismiss, onDismiss, children }: ToastProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  useAnnouncement(announcement);
+
+  useAutoDismiss(autoDismiss, onDismiss);
+
+  return (
+    <SlideIn fromOffset={16}>
+      <Card role="status" style={styles.toast}>
+        <View style={styles.content}>{children}</View>
+        <IconButton
+          icon="close"
+          size={20}
+          color="secondaryText"
+          label={t('common.close')}
+          onPress={onDismiss}
+        />
+      </Card>
+    </SlideIn>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: palette.raisedSurface,
+    boxShadow: `0 8px 24px ${palette.shadow}`,
+  },
+  content: { flex: 1 },
+}));

@@ -1,0 +1,53 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import {
+  createThemedStyles,
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  TEXT_SIZES,
+  usePalette,
+} from '@/theme';
+
+export interface UncontrolledInputProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
+  ref?: Ref<TextInput>;
+  label: string;
+}
+
+/** The app's only TextInput. On iOS, `value`, `maxLength` and a changing `defaultValue` interrupt Zhuyin composition. */
+export function UncontrolledInput({
+  label,
+  defaultValue,
+  style,
+  ...inputProps
+}: UncontrolledInputProps): ReactNode {
+  const palette = usePalette();
+  const [initialValue] = useState(defaultValue);
+  return (
+    <TextInput
+      aria-label={label}
+      defaultValue={initialValue}
+      placeholderTextColor={palette.secondaryText}
+      cursorColor={palette.primary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Android's full-screen editor in landscape would cover the capture banner.
+      disableFullscreenUI
+      style={[useStyles().input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  input: {
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    color: palette.text,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_SIZES.body.fontSize,
+    includeFontPadding: false,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
