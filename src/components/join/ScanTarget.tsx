@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createThemedStyles, RADIUS } from '@/theme';
+
+const CORNER_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
+
+/** The four corner marks in the viewfinder. */
+export function ScanTarget(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.target}>
+      {CORNER_ROTATIONS.map((rotate) => (
+        <View key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
+          <View style={styles.corner} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  target: { position: 'absolute', top: '17%', height: '58%', aspectRatio: 1, pointerEvents: 'none' },
+  corner: {
+    width: 36,
+    height: 36,
+    borderTopWidth: 4,
+    borderLeftWidth: 4,
+    borderTopLeftRadius: RADIUS.card,
+    borderColor: palette.onDark,
+  },
+}));

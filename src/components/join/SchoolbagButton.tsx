@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../common/Button';
+
+export function SchoolbagButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      shape="pill"
+      variant="outlined"
+      icon="bag-handle-outline"
+      label={t('schoolbag.title')}
+      onPress={() => navigation.navigate('Schoolbag')}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { ScrollingPageColumn } from '@/components/common/PageColumn';
+import { ScreenFrame } from '@/components/common/ScreenFrame';
+import { BrandHeader } from '@/components/join/BrandHeader';
+import { RecentClassList } from '@/components/join/RecentClassList';
+import { ScannerPane } from '@/components/join/ScannerPane';
+import { useServices } from '@/context/appContext';
+import { useSessionState } from '@/hooks/useClassSession';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { SPACING } from '@/theme';
+
+export function JoinScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { session } = useServices();
+  const removalReason = useSessionState((state) => state.removalReason);
+  const { isTablet, isLandscape } = useWindowLayout();
+  const hasTwoPanes = isTablet && isLandscape;
+
+  return (
+    <ScreenFrame>
+      <ScrollingPageColumn>
+        <BrandHeader />
+        {removalReason && (
+          <Notice
+            icon="information-circle"
+            title={t(`join.removal.${removalReason}`)}
+            body={t('join.removal.body')}
+            onDismiss={session.dismissRemovalNotice}
+          />
+        )}
+        <View style={hasTwoPanes ? styles.twoPanes : styles.stack}>
+          <View style={hasTwoPanes ? styles.scannerPane : { minHeight: isTablet ? 520 : 340 }}>
+            <ScannerPane />
+          </View>
+          <View style={[styles.stack, hasTwoPanes && styles.detailsPane]}>
+            {isTablet && (
+              <View style={styles.introduction}>
+                <AppText role="heading" bold size="display">
+                  {t('join.title')}
+                </AppText>
+                <AppText color="secondaryText">{t('join.instructions')}</AppText>
+              </View>
+            )}
+            <Button
+              variant="outlined"
+              icon="keypad"
+              label={t('join.manualEntry')}
+              onPress={() => navigation.navigate('ManualEntry')}
+            />
+            <RecentClassList />
+          </View>
+        </View>
+      </ScrollingPageColumn>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
+  twoPanes: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xxl },
+  scannerPane: { flex: 3, maxHeight: 720 },
+  detailsPane: { flex: 2 },
+  introduction: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+});
