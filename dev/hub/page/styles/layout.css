@@ -48,9 +48,14 @@
 }
 
 .panel-grid {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 16px;
+
+  & > .panel {
+    flex: 1 1 260px;
+    min-width: 0;
+  }
 }
 
 .panel {
@@ -94,9 +99,8 @@
 }
 
 .list {
-  flex: auto;
-
   &.scrollable {
+    flex: auto;
     height: 220px;
     overflow-y: auto;
   }
