@@ -1,0 +1,36 @@
+import { configure, waitFor } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+import { createEmulatorHubClient, startEmulatorClass } from './emulatorClass';
+import { createFakeDevice } from './fakeDevice';
+import { joinByQrCode, renderApp } from './renderApp';
+
+// These tests run in real time, and three missed heartbeats take up to 25 s.
+configure({ asyncUtilTimeout: 40_000 });
+// The SDK logs every simulated outage.
+setLogLevel('silent');
+
+// Snapshots from the emulators arrive at any time, so they cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** Renders the real app on the emulators. Each call has its own Auth, with no stored sign-in. */
+export function renderEmulatorApp({ device = createFakeDevice(), ...clientOptions } = {}) {
+  return renderApp({ hubClient: createEmulatorHubClient(clientOptions), device });
+}
+
+export async function renderJoinedApp(options) {
+  const classroom = await startEmulatorClass();
+  const app = await renderEmulatorApp(options);
+  await joinByQrCode(classroom.qrText);
+  await waitFor(() => expect(classroom.getRoster()).toHaveLength(1));
+  return { ...app, ...classroom, student: classroom.getRoster()[0] };
+}
+
+/** The new launch sees only what was stored before the call, because a force-quit runs no unmount code. */
+export async function forceQuitAndReopen({ view, device }) {
+  const relaunchedDevice = { ...createFakeDevice(), fileStore: device.fileStore };
+  device.storage.entries.forEach((value, key) => relaunchedDevice.storage.entries.set(key, value));
+  view.unmount();
+  return renderEmulatorApp({ device: relaunchedDevice });
+}

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { PassThrough, pipeline, type Duplex } from 'node:stream';
+import { LOOPBACK_HOST } from '@dev/emulators/ports';
+
+export interface TcpProxyOptions {
+  targetPort: number;
+  /** Each factory is called once per connection, and its stream carries that direction's bytes. */
+  createUplink?(): Duplex;
+  createDownlink?(): Duplex;
+}
+
+export interface TcpProxy {
+  port: number;
+  /** Sends a TCP reset on every open connection. */
+  resetConnections(): void;
+  close(): Promise<void>;
+}
+
+function createPassThrough(): Duplex {
+  return new PassThrough();
+}
+
+/** Forwards a free loopback port to `targetPort` on loopback. */
+export async function startTcpProxy({
+  targetPort,
+  createUplink = createPassThrough,
+  createDownlink = createPassThrough,
+}: TcpProxyOptions): Promise<TcpProxy> {
+  const clients = new Set<Socket>();
+  const server = createServer({ noDelay: true }, (client) => {
+    const target = connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
+    clients.add(client);
+    // On an error pipeline() destroys both sockets.
+    pipeline(client, createUplink(), target, createDownlink(), client, () => clients.delete(client));
+  });
+  await once(server.listen({ host: LOOPBACK_HOST, port: 0 }), 'listening');
+
+  function resetConnections(): void {
+    clients.forEach((client) => client.resetAndDestroy());
+  }
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    resetConnections,
+    async close() {
+      clients.forEach((client) => client.destroy());
+      await once(server.close(), 'close');
+    },
+  };
+}
