@@ -1,0 +1,176 @@
+import {
+  advanceTime,
+  createPendingPromise,
+  restartServices,
+  startJoinedServices,
+} from '@tests/support/testServices';
+
+jest.useFakeTimers();
+
+function sendKick({ hub, session }) {
+  hub.sendCommand('kick', {}, session.store.getState().session.studentId);
+}
+
+describe('resume', () => {
+  it('restores the session without waiting for Auth or the network', async () => {
+    const services = await startJoinedServices();
+    services.hub.client.getSignedInStudentId.mockImplementation(createPendingPromise);
+
+    const { session } = await restartServices(services);
+
+    expect(session.store.getState()).toMatchObject({
+      session: { displayName: '小明' },
+      connectionState: 'connecting',
+    });
+  });
+
+  it('signs in as the same student after the sign-in was lost', async () => {
+    const services = await startJoinedServices();
+    const { studentId } = services.session.store.getState().session;
+    await services.hub.client.signOut();
+
+    const { hub } = await restartServices(services);
+
+    expect(await hub.client.getSignedInStudentId()).toBe(studentId);
+  });
+});
+
+describe.each([
+  { ending: 'leaving', endSession: ({ session }) => session.leaveClass() },
+  { ending: 'a kick', endSession: sendKick },
+])('after $ending', ({ endSession }) => {
+  async function startEndedSession() {
+    const services = await startJoinedServices();
+    services.messages.sendMessage('我肚子痛');
+    services.messages.saveDraft('還沒傳的話');
+    services.hub.publishLinks({ title: '練習網站', url: 'https://site.invalid/' });
+    services.hub.offerFile('講義.pdf');
+    await services.notes.saveNote({ ...services.notes.createNote(), title: '重點' });
+    await advanceTime();
+    services.device.clearBrowsingData.mockClear();
+    endSession(services);
+    await advanceTime();
+    return services;
+  }
+
+  it('signs out', async () => {
+    const { hub } = await startEndedSession();
+
+    expect(await hub.client.getSignedInStudentId()).toBeNull();
+  });
+
+  it('closes the connection', async () => {
+    const { hub } = await startEndedSession();
+
+    expect(hub.connections.map(({ isClosed }) => isClosed)).toEqual([true]);
+  });
+
+  it('clears the browsing data', async () => {
+    const { device } = await startEndedSession();
+
+    expect(device.clearBrowsingData).toHaveBeenCalledTimes(1);
+  });
+
+  it('erases the name, thread, draft and links from storage', async () => {
+    const { device } = await startEndedSession();
+
+    expect([...device.storage.entries.values()].join()).not.toMatch(/小明|我肚子痛|還沒傳的話|練習網站/);
+  });
+
+  it('keeps the notes and files', async () => {
+    const { notes, files } = await restartServices(await startEndedSession());
+
+    expect(notes.store.getState().getEntries()).toMatchObject([{ note: { title: '重點' } }]);
+    expect(files.store.getState().files).toMatchObject([{ fileName: '講義.pdf', status: 'done' }]);
+  });
+});
+
+describe('leaving offline', () => {
+  async function leaveOffline() {
+    const services = await startJoinedServices();
+    services.hub.cutNetwork();
+    services.session.leaveClass();
+    await advanceTime();
+    return services;
+  }
+
+  it('ends the session at once', async () => {
+    const { session } = await leaveOffline();
+
+    expect(session.store.getState().session).toBeNull();
+  });
+
+  it('tells the server when the network returns, also after a restart', async () => {
+    const { hub } = await restartServices(await leaveOffline());
+
+    hub.restoreNetwork();
+    await advanceTime(8_000);
+
+    expect(Object.values(hub.server.getState().membershipStatuses)).toEqual(['left']);
+  });
+});
+
+describe('removal', () => {
+  it.each(['kicked', 'replaced'])('follows a membership that becomes %s', async (status) => {
+    const { hub, session } = await startJoinedServices();
+
+    hub.setMembershipStatus(status);
+    await advanceTime();
+
+    expect(session.store.getState()).toMatchObject({ session: null, removalReason: status });
+  });
+
+  it('removes the class from the recent classes after a kick', async () => {
+    const services = await startJoinedServices();
+
+    sendKick(services);
+    await advanceTime();
+
+    expect(services.recentClasses.store.getState().classes).toEqual([]);
+  });
+
+  it('ignores a kick that is addressed to all', async () => {
+    const { hub, session } = await startJoinedServices();
+
+    hub.sendCommand('kick');
+    await advanceTime();
+
+    expect(session.store.getState().session).toMatchObject({ displayName: '小明' });
+  });
+});
+
+describe('identity confirmation', () => {
+  async function restartAfter(idleMs) {
+    const services = await startJoinedServices();
+    jest.setSystemTime(Date.now() + idleMs);
+    services.hub.startPresence();
+    return restartServices(services);
+  }
+
+  it.each([
+    { idleMs: 599_999, expected: false },
+    { idleMs: 600_000, expected: true },
+  ])('is needed=$expected after $idleMs ms without a heartbeat', async ({ idleMs, expected }) => {
+    const { session } = await restartAfter(idleMs);
+
+    expect(session.store.getState().needsIdentityConfirmation).toBe(expected);
+  });
+
+  it('is still needed after heartbeats resume and the app restarts', async () => {
+    const services = await restartAfter(600_000);
+    await advanceTime(20_000);
+
+    const { session } = await restartServices(services);
+
+    expect(session.store.getState().needsIdentityConfirmation).toBe(true);
+  });
+
+  it('is not needed again once given', async () => {
+    const { session } = await restartAfter(600_000);
+
+    session.confirmIdentity();
+    await advanceTime(20_000);
+
+    expect(session.store.getState().needsIdentityConfirmation).toBe(false);
+  });
+});
