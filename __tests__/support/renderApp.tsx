@@ -9,8 +9,8 @@ export async function renderApp({ hubClient, device, views = createFakeViews() }
   return { view, device, views, reportError };
 }
 
-export function pressButton(name, view = screen) {
-  return act(async () => void fireEvent.press(view.getByRole('button', { name })));
+export function pressButton(name) {
+  return act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 export function selectTab(name) {
@@ -34,5 +34,6 @@ export async function submitName(name) {
 export async function joinByQrCode(qrText, name = '小明') {
   await scanQrCode(qrText);
   await submitName(name);
-  await screen.findByText('已連線');
+  // An open request can cover the Classroom home as soon as it connects.
+  await screen.findByText('已連線', { includeHiddenElements: true });
 }

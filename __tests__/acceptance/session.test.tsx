@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  addDoc,
+  collection,
+  connectFirestoreEmulator,
+  getFirestore,
+  serverTimestamp,
+  Timestamp,
+} from 'firebase/firestore';
+import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, TEST_PORTS } from '@dev/emulators/ports';
+import { addCleanup } from '@tests/support/cleanup';
+import { forceQuitAndReopen, renderJoinedApp } from '@tests/support/emulatorApp';
+import { pressButton } from '@tests/support/renderApp';
+
+/** The rules refuse an invalid command, so it is written with the emulator's owner token. */
+function writeCommandWithoutRules(classId, fields) {
+  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, crypto.randomUUID());
+  addCleanup(() => deleteApp(app));
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, TEST_PORTS.firestore, { mockUserToken: 'owner' });
+  return addDoc(collection(firestore, `classes/${classId}/commands`), {
+    recipientId: 'all',
+    issuedAt: serverTimestamp(),
+    expiresAt: Timestamp.fromMillis(Date.now() + 600_000),
+    ...fields,
+  });
+}
+
+it('resumes heartbeats as the same student after a force-quit', async () => {
+  const app = await renderJoinedApp();
+  const quitAt = Date.now();
+
+  await forceQuitAndReopen(app);
+
+  await screen.findByText('已連線');
+  await waitFor(() => expect(app.getRoster()[0].lastSeenAt).toBeGreaterThan(quitAt));
+  expect(app.getRoster()).toMatchObject([{ studentId: app.student.studentId, status: 'active' }]);
+});
+
+it('returns to the Join screen with a notice after a kick', async () => {
+  const { teacher, student } = await renderJoinedApp();
+
+  await teacher.kickStudent(student.studentId);
+
+  expect(await screen.findByText('老師已將你移出課堂')).toBeOnTheScreen();
+});
+
+it('ends the membership on the server after leaving', async () => {
+  const { getRoster } = await renderJoinedApp();
+
+  await pressButton('離開課堂');
+  await pressButton('離開');
+
+  await waitFor(() => expect(getRoster()).toMatchObject([{ status: 'left' }]));
+});
+
+it.each([
+  { kind: 'an unknown', fields: { type: 'lock_screen', payload: {} } },
+  { kind: 'a malformed', fields: { type: 'capture_start', payload: { mode: 7 } } },
+])('reports $kind command and handles the next one', async ({ fields }) => {
+  const reportError = jest.fn();
+  const { teacher, classId } = await renderJoinedApp({ reportError });
+
+  await writeCommandWithoutRules(classId, fields);
+  await teacher.startDemo();
+
+  expect(await screen.findByRole('button', { name: '開始分享' })).toBeOnTheScreen();
+  expect(reportError.mock.calls).toMatchObject([['hub.listen', { name: 'ZodError' }]]);
+});
+
+it('ignores an expired command', async () => {
+  const { teacher, classId, getAckStatuses } = await renderJoinedApp();
+
+  await writeCommandWithoutRules(classId, {
+    type: 'capture_start',
+    payload: { requestId: 'expired', mode: 'demo' },
+    expiresAt: Timestamp.fromMillis(0),
+  });
+  await teacher.publishLinks([]);
+
+  await waitFor(() => expect(getAckStatuses()).toEqual(['received']));
+  expect(screen.queryByRole('button', { name: '開始分享' })).toBeNull();
+});
