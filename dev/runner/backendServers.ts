@@ -1,4 +1,3 @@
-import { execSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { listProxyPorts } from '@dev/emulators/firestoreProxyPorts';
@@ -39,11 +38,10 @@ function createFirebaseConfig({ listenHost, ports, outputDirectory }: BackendOpt
   };
 }
 
-/** Builds the functions, and returns the processes of the Firebase emulators and the Storage stand-in. */
+/** Writes the emulator config, and returns the processes that stand in for a Firebase project. */
 export function prepareBackendServers(options: BackendOptions): ServerProcess[] {
   const { listenHost, ports, outputDirectory } = options;
   checkPrerequisites();
-  execSync('npm run build:functions', { stdio: 'pipe' });
   mkdirSync(outputDirectory, { recursive: true });
   writeFileSync(
     path.join(outputDirectory, 'firebase.json'),
@@ -53,7 +51,7 @@ export function prepareBackendServers(options: BackendOptions): ServerProcess[] 
   return [
     {
       name: 'emulators',
-      command: `firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only auth,firestore,functions`,
+      command: `npm run build:functions && firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only auth,firestore,functions`,
       cwd: outputDirectory,
       ports: [ports.auth, ports.firestore, ports.functions],
     },
