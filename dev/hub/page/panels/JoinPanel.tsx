@@ -14,7 +14,7 @@ export function JoinPanel(): ReactElement {
   const { address, controller } = useHub();
   const { teacherClass } = useHubState();
   const [copiedText, setCopiedText] = useState('');
-  const [isRotating, runRotate] = useAction('無法更換加入碼，請再試一次。');
+  const [isRotating, runRotate] = useAction('無法更換加入代碼，請再試一次。');
   const [, runCopy] = useAction('瀏覽器不允許複製，請手動選取 QR Code 文字。');
   const qrText = formatClassCode(teacherClass);
 
@@ -34,14 +34,14 @@ export function JoinPanel(): ReactElement {
           onClick={() => runRotate(controller.rotateJoinCode)}
         >
           <ArrowPathIcon />
-          更換加入碼
+          更換加入代碼
         </button>
       }
     >
       <div className="join-details">
         <QRCodeSVG className="qr-code" value={qrText} size={184} marginSize={3} title="課堂 QR Code" />
         <dl>
-          <dt className="secondary">加入碼</dt>
+          <dt className="secondary">加入代碼</dt>
           <dd className="join-code" aria-live="polite">
             {teacherClass.joinCode}
           </dd>
