@@ -48,6 +48,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   Object.assign(Platform, { OS: 'android', Version: 33 });
   AppState.currentState = 'active';
+  nativeModule.captureScope = 'screen';
   nativeModule.startCapture.mockResolvedValue('started');
   nativeModule.captureFrame.mockResolvedValue(FRAME);
   nativeModule.hasBackgroundIndicator.mockReturnValue(false);
@@ -213,6 +214,28 @@ describe('captureFrame', () => {
     await createExpoScreenCapture().captureFrame(OPTIONS);
 
     expect(nativeModule.skipFrame).toHaveBeenCalledTimes(1);
+  });
+
+  describe('after a return from the background without an indicator', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    it.each([
+      ['screen', 999, null],
+      ['screen', 1_000, FRAME],
+      ['app', 0, FRAME],
+    ])('with captureScope=%s and elapsedMs=%d resolves %j', async (captureScope, elapsedMs, expected) => {
+      nativeModule.captureScope = captureScope;
+      const screenCapture = createExpoScreenCapture();
+      AppState.currentState = 'background';
+      await screenCapture.captureFrame(OPTIONS);
+      AppState.currentState = 'active';
+      await screenCapture.captureFrame(OPTIONS);
+
+      jest.advanceTimersByTime(elapsedMs);
+
+      await expect(screenCapture.captureFrame(OPTIONS)).resolves.toBe(expected);
+    });
   });
 
   describe('when the app enters the background during encoding', () => {

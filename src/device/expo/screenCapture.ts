@@ -5,6 +5,8 @@ import type { ScreenCapture } from '@/device/screenCapture';
 import { ScreenShare, TIMER_TASK_KEY } from '../../../modules/screen-share';
 
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+/** AppState is `active` from the start of the app switch animation, which still shows the previous app. */
+const APP_SWITCH_DURATION_MS = 1_000;
 
 async function prepareCapture(signal: AbortSignal): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -28,6 +30,17 @@ function isIndicatorVisible(): boolean {
 /** Call once, at start-up: it registers the Android headless task. */
 export function createExpoScreenCapture(): ScreenCapture {
   let startController: AbortController | undefined;
+  let indicatorVisibleSince: number | null = -Infinity;
+
+  function canSendFrame(): boolean {
+    if (!isIndicatorVisible()) {
+      indicatorVisibleSince = null;
+      return false;
+    }
+    if (ScreenShare.captureScope === 'app') return true;
+    indicatorVisibleSince ??= performance.now();
+    return performance.now() - indicatorVisibleSince >= APP_SWITCH_DURATION_MS;
+  }
 
   if (Platform.OS === 'android') {
     // The promise never settles, because the native module finishes the task.
@@ -45,10 +58,10 @@ export function createExpoScreenCapture(): ScreenCapture {
     },
 
     async captureFrame(options) {
-      if (isIndicatorVisible()) {
+      if (canSendFrame()) {
         const frame = await ScreenShare.captureFrame(options);
         // The app can enter the background during encoding, and the frame can then show another app.
-        if (isIndicatorVisible()) return frame;
+        if (canSendFrame()) return frame;
       }
       await ScreenShare.skipFrame();
       return null;
