@@ -1,4 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import type { FrameSize, Rectangle } from './chunkGrid';
+
+/** The path and the other fields of a chunk document, in Firestore's JSON encoding. */
+const CHUNK_OVERHEAD_BYTES = 600;
 
 export interface FrameChunk extends Rectangle {
   /** The index in the grid. */
@@ -12,6 +16,10 @@ export interface Frame extends FrameSize {
 
 export function hasSameSize(frame: FrameSize, otherFrame: FrameSize): boolean {
   return frame.width === otherFrame.width && frame.height === otherFrame.height;
+}
+
+export function getByteCount(chunks: FrameChunk[]): number {
+  return sumBy(chunks, ({ jpegBase64 }) => jpegBase64.length + CHUNK_OVERHEAD_BYTES);
 }
 
 /** Every chunk counts as changed when there is no previous frame of the same size. */

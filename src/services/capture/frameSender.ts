@@ -1,18 +1,17 @@
 import type { CaptureMode } from '@protocol/commands';
-import { sumBy } from 'es-toolkit';
 import type { ScreenCapture } from '@/device/screenCapture';
 import type { FrameChannel } from '@/hub/hubClient';
 import type { ReportError } from '@/utils/errorReporter';
 import { startRepeatingTask } from '@/utils/repeatingTask';
 import { combineUnsubscribes, type Unsubscribe } from '@/utils/subscriptions';
 import { createBitrateLimiter } from './bitrateLimiter';
-import { getChangedChunks, type Frame } from './frame';
+import { getByteCount, getChangedChunks, type Frame } from './frame';
 import { FRAME_SETTINGS, FRAME_STATUS_INTERVAL_MS } from './frameSettings';
 import { createFrameSource } from './frameSource';
 import { createWriteWindow } from './writeWindow';
 
-/** The path and the other fields of a chunk document. */
-const CHUNK_OVERHEAD_BYTES = 400;
+/** A watcher measures its lag on the status document, which waits behind every chunk written before it. */
+const MAX_BYTES_BETWEEN_STATUSES = 128 * 1024;
 /** Native capture ends after 20 s without a pull, so a closed write window must not suspend pulls for longer. */
 const MAX_PULL_INTERVAL_MS = 5_000;
 
@@ -34,10 +33,20 @@ export function startFrameSender(options: FrameSenderOptions): Unsubscribe {
   let sentFrame: Frame | null = null;
   let sequenceNumber = 0;
   let pulledAt = performance.now();
+  let bytesSinceStatus = 0;
+
+  function writeStatus(): Promise<void> {
+    bytesSinceStatus = 0;
+    return channel.writeFrameStatus(request);
+  }
+
+  function reportStatusError(error: unknown): void {
+    reportError('capture.writeFrameStatus', error);
+  }
 
   function writeFrame(frame: Frame): void {
     const changedChunks = getChangedChunks(sentFrame, frame);
-    const byteCount = sumBy(changedChunks, ({ jpegBase64 }) => jpegBase64.length + CHUNK_OVERHEAD_BYTES);
+    const byteCount = getByteCount(changedChunks);
     if (changedChunks.length === 0 || !bitrateLimiter.tryConsume(byteCount)) return;
     sentFrame = frame;
     sequenceNumber += 1;
@@ -48,6 +57,8 @@ export function startFrameSender(options: FrameSenderOptions): Unsubscribe {
       sentFrame = null;
       reportError('capture.writeChunks', error);
     });
+    bytesSinceStatus += byteCount;
+    if (bytesSinceStatus >= MAX_BYTES_BETWEEN_STATUSES) writeStatus().catch(reportStatusError);
   }
 
   async function sendNextFrame(signal: AbortSignal): Promise<void> {
@@ -60,9 +71,9 @@ export function startFrameSender(options: FrameSenderOptions): Unsubscribe {
   return combineUnsubscribes(
     startRepeatingTask({ task: sendNextFrame, intervalMs: 1_000 / framesPerSecond, onError: onCaptureError }),
     startRepeatingTask({
-      task: () => channel.writeFrameStatus(request),
+      task: writeStatus,
       intervalMs: FRAME_STATUS_INTERVAL_MS,
-      onError: (error) => reportError('capture.writeFrameStatus', error),
+      onError: reportStatusError,
     }),
   );
 }

@@ -1,56 +1,58 @@
-import { sumBy, zipWith } from 'es-toolkit';
+import { isEqual, sumBy, zipWith } from 'es-toolkit';
 import type { ScreenCapture } from '@/device/screenCapture';
 import { DEFAULT_CHUNK_SIZE, getChunkRectangles, getChunkSize } from './chunkGrid';
-import { getChangedChunks, hasSameSize, type Frame } from './frame';
-import { JPEG_QUALITY } from './frameSettings';
-import { createMotionDetector } from './motionDetector';
-
-const MOTION_MAX_DIMENSION = 480;
+import { getByteCount, getChangedChunks, hasSameSize, type Frame } from './frame';
+import { JPEG_QUALITY, MOTION_MAX_DIMENSION } from './frameSettings';
+import { createMotionDetector, type FrameChange } from './motionDetector';
 
 export interface FrameSource {
   /** Resolves with the current screen, at a lower resolution during motion, or null before the first image. */
   pullFrame(): Promise<Frame | null>;
 }
 
-function getChangedAreaRatio(previousFrame: Frame, frame: Frame): number {
-  const changedArea = sumBy(getChangedChunks(previousFrame, frame), ({ width, height }) => width * height);
-  return changedArea / (frame.width * frame.height);
+function measureChange(previousFrame: Frame, frame: Frame): FrameChange {
+  const changedChunks = getChangedChunks(previousFrame, frame);
+  const changedArea = sumBy(changedChunks, ({ width, height }) => width * height);
+  return { byteCount: getByteCount(changedChunks), areaRatio: changedArea / (frame.width * frame.height) };
 }
 
-export function createFrameSource(screenCapture: ScreenCapture, fullMaxDimension: number): FrameSource {
-  const motionDetector = createMotionDetector();
+/** Returns a function that captures at one resolution, and resolves null when the screen is unchanged. */
+function createFrameReader(screenCapture: ScreenCapture, maxDimension: number): () => Promise<Frame | null> {
   let chunkSize = DEFAULT_CHUNK_SIZE;
-  let latestFrame: Frame | null = null;
 
-  async function captureChangedFrame(maxDimension: number): Promise<Frame | null> {
+  return async function readFrame(): Promise<Frame | null> {
     const captured = await screenCapture.captureFrame({ maxDimension, quality: JPEG_QUALITY, ...chunkSize });
     if (!captured) return null;
-    // The grid depends on the frame size, which is known only after a capture.
-    if (getChunkSize(captured).chunkHeight !== chunkSize.chunkHeight) {
+    // The grid depends on the frame size, which is unknown before the first capture and after a rotation.
+    if (!isEqual(getChunkSize(captured), chunkSize)) {
       chunkSize = getChunkSize(captured);
-      return captureChangedFrame(maxDimension);
+      return readFrame();
     }
     const chunks = zipWith(
       getChunkRectangles(captured, chunkSize),
       captured.chunks,
-      (rectangle, jpegBase64, index) => ({
-        ...rectangle,
-        id: String(index),
-        jpegBase64,
-      }),
+      (rectangle, jpegBase64, index) => ({ ...rectangle, id: String(index), jpegBase64 }),
     );
     return { width: captured.width, height: captured.height, chunks };
+  };
+}
+
+export function createFrameSource(screenCapture: ScreenCapture, fullMaxDimension: number): FrameSource {
+  const motionDetector = createMotionDetector();
+  const readFullFrame = createFrameReader(screenCapture, fullMaxDimension);
+  const readReducedFrame = createFrameReader(screenCapture, MOTION_MAX_DIMENSION);
+  let latestFrame: Frame | null = null;
+
+  async function pullFrame(): Promise<Frame | null> {
+    const previousFrame = latestFrame;
+    const wasInMotion = motionDetector.isInMotion();
+    latestFrame = (await (wasInMotion ? readReducedFrame() : readFullFrame())) ?? previousFrame;
+    if (previousFrame && latestFrame && hasSameSize(previousFrame, latestFrame)) {
+      motionDetector.recordChange(measureChange(previousFrame, latestFrame));
+    }
+    // A frame of the outgoing resolution would use up the bytes that the first one of the new resolution needs.
+    return motionDetector.isInMotion() === wasInMotion ? latestFrame : pullFrame();
   }
 
-  return {
-    async pullFrame() {
-      const previousFrame = latestFrame;
-      const maxDimension = motionDetector.isInMotion() ? MOTION_MAX_DIMENSION : fullMaxDimension;
-      latestFrame = (await captureChangedFrame(maxDimension)) ?? previousFrame;
-      if (previousFrame && latestFrame && hasSameSize(previousFrame, latestFrame)) {
-        motionDetector.recordFrame(getChangedAreaRatio(previousFrame, latestFrame));
-      }
-      return latestFrame;
-    },
-  };
+  return { pullFrame };
 }

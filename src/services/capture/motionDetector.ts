@@ -1,30 +1,67 @@
-const MIN_MOTION_AREA_RATIO = 0.6;
-/** One large change is a page turn, which is sent at full resolution. */
-const MIN_MOTION_FRAME_COUNT = 2;
-const SETTLE_DELAY_MS = 500;
+/** At 10 fps, the bitrate limit passes five of every six frames of this size. */
+const FRAME_BUDGET_BYTES = 45_000;
+/** A short animation stays below this excess, and is sent at full resolution. */
+const MAX_EXCESS_BYTES = 2 * FRAME_BUDGET_BYTES;
+/** Of the area that started the motion. A pen or a caret changes at most two thirds of a reduced frame. */
+const MIN_CONTINUING_AREA_RATIO = 0.7;
+/** Changes that are further apart, such as those of a caret or a clock, do not continue a motion. */
+const MAX_GAP_FRAME_COUNT = 3;
+/** Longer than the pause between two swipes, because each return to full resolution costs a whole frame. */
+const SETTLE_DELAY_MS = 600;
 
+/** The chunks that differ between two consecutive frames of one size. */
+export interface FrameChange {
+  byteCount: number;
+  /** Their share of the frame, from 0 to 1. */
+  areaRatio: number;
+}
+
+/**
+ * Motion starts when changes keep costing more than the bitrate limit allows. The bytes of a reduced frame do not
+ * predict that cost, so motion ends by area: when the part of the screen that was moving stops changing.
+ */
 export interface MotionDetector {
   isInMotion(): boolean;
-  /** `changedAreaRatio` is the share of the frame that differs from the previous one, from 0 to 1. */
-  recordFrame(changedAreaRatio: number): void;
+  recordChange(change: FrameChange): void;
+}
+
+interface Motion {
+  minAreaRatio: number;
+  gapFrameCount: number;
+  lastSeenAt: number;
 }
 
 export function createMotionDetector(): MotionDetector {
-  let isInMotion = false;
-  let motionFrameCount = 0;
-  let lastMotionAt = 0;
+  let excessBytes = 0;
+  let motion: Motion | null = null;
+
+  function detectStart({ byteCount, areaRatio }: FrameChange): Motion | null {
+    // The excess of earlier frames decides, so a single page turn of any size is not motion.
+    const hasStarted = byteCount > FRAME_BUDGET_BYTES && excessBytes > MAX_EXCESS_BYTES;
+    excessBytes = hasStarted ? 0 : Math.max(0, excessBytes + byteCount - FRAME_BUDGET_BYTES);
+    if (!hasStarted) return null;
+    return {
+      minAreaRatio: areaRatio * MIN_CONTINUING_AREA_RATIO,
+      gapFrameCount: 0,
+      lastSeenAt: performance.now(),
+    };
+  }
 
   return {
-    isInMotion: () => isInMotion,
-    recordFrame(changedAreaRatio) {
-      if (changedAreaRatio >= MIN_MOTION_AREA_RATIO) {
-        motionFrameCount += 1;
-        lastMotionAt = performance.now();
-        if (motionFrameCount >= MIN_MOTION_FRAME_COUNT) isInMotion = true;
-      } else {
-        motionFrameCount = 0;
-        if (performance.now() - lastMotionAt >= SETTLE_DELAY_MS) isInMotion = false;
-      }
+    isInMotion: () => motion !== null,
+    recordChange(change) {
+      motion = motion ? continueMotion(motion, change) : detectStart(change);
     },
   };
+}
+
+/** Returns null when the motion has ended. */
+function continueMotion(motion: Motion, { areaRatio }: FrameChange): Motion | null {
+  const now = performance.now();
+  if (areaRatio >= motion.minAreaRatio) {
+    const lastSeenAt = motion.gapFrameCount < MAX_GAP_FRAME_COUNT ? now : motion.lastSeenAt;
+    return { ...motion, gapFrameCount: 0, lastSeenAt };
+  }
+  if (now - motion.lastSeenAt >= SETTLE_DELAY_MS) return null;
+  return { ...motion, gapFrameCount: motion.gapFrameCount + 1 };
 }
