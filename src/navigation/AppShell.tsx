@@ -3,20 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CaptureBanner } from '@/components/capture/CaptureBanner';
-import { CaptureNoticeToast } from '@/components/capture/CaptureNoticeToast';
 import { ConsentSheet } from '@/components/capture/ConsentSheet';
 import { ConnectionAnnouncer } from '@/components/classroom/ConnectionAnnouncer';
+import { FloatingToasts } from '@/components/classroom/Toasts';
 import { OverlayHost } from '@/components/common/OverlayHost';
-import { ToastArea } from '@/components/common/ToastArea';
-import { IncomingFileToast } from '@/components/schoolbag/IncomingFileToast';
 import { IdentityOverlay } from '@/screens/IdentityOverlay';
 import { WatchOverlay } from '@/screens/WatchOverlay';
 import { usePalette } from '@/theme';
 import { AppNavigator } from './AppNavigator';
 
 const SCHOOLBAG_ROUTES = ['Schoolbag', 'NoteEditor', 'FileViewer'];
-/** A toast at the bottom would cover the tab bar, toolbar or composer of these routes. */
-const BOTTOM_BAR_ROUTES = ['Schoolbag', 'NoteEditor', 'Messages'];
+/** These screens render InlineToasts. */
+const INLINE_TOAST_ROUTES = ['Schoolbag', 'NoteEditor', 'Messages'];
 
 /** Lays out the capture banner above the screens and overlays, and everything above the keyboard. */
 export function AppShell(): ReactNode {
@@ -35,10 +33,7 @@ export function AppShell(): ReactNode {
         <SafeAreaProvider>
           <OverlayHost>
             <AppNavigator />
-            <ToastArea position={BOTTOM_BAR_ROUTES.includes(routeName) ? 'top' : 'bottom'}>
-              <CaptureNoticeToast />
-              <IncomingFileToast />
-            </ToastArea>
+            {!INLINE_TOAST_ROUTES.includes(routeName) && <FloatingToasts />}
             <WatchOverlay />
             <ConsentSheet />
             <IdentityOverlay isInSchoolbag={SCHOOLBAG_ROUTES.includes(routeName)} />

@@ -49,12 +49,14 @@ export function ClassroomScreen(): ReactNode {
             {isTablet ? (
               writeNoteButton
             ) : (
-              <Button
-                shape="pill"
-                variant="link"
-                label={t('classroom.showAll')}
-                onPress={() => navigation.navigate('Schoolbag')}
-              />
+              <View style={{ marginRight: -SPACING.lg }}>
+                <Button
+                  shape="pill"
+                  variant="link"
+                  label={t('classroom.showAll')}
+                  onPress={() => navigation.navigate('Schoolbag')}
+                />
+              </View>
             )}
           </SectionHeader>
         </View>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
@@ -15,13 +16,21 @@ import { useSessionState } from '@/hooks/useClassSession';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme';
 
+/** The height of the brand header and the page's vertical padding. */
+const PAGE_CHROME_HEIGHT = 108;
+
 export function JoinScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session } = useServices();
   const removalReason = useSessionState((state) => state.removalReason);
   const { isTablet, isLandscape } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const hasTwoPanes = isTablet && isLandscape;
+  const scannerStyle = hasTwoPanes
+    ? [styles.scannerPane, { minHeight: height - insets.top - insets.bottom - PAGE_CHROME_HEIGHT }]
+    : { minHeight: isTablet ? 520 : 340 };
 
   return (
     <ScreenFrame>
@@ -36,7 +45,7 @@ export function JoinScreen(): ReactNode {
           />
         )}
         <View style={hasTwoPanes ? styles.twoPanes : styles.stack}>
-          <View style={hasTwoPanes ? styles.scannerPane : { minHeight: isTablet ? 520 : 340 }}>
+          <View style={scannerStyle}>
             <ScannerPane />
           </View>
           <View style={[styles.stack, hasTwoPanes && styles.detailsPane]}>
@@ -64,8 +73,8 @@ export function JoinScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
-  twoPanes: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xxl },
-  scannerPane: { flex: 3, maxHeight: 720 },
+  twoPanes: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xxl },
+  scannerPane: { flex: 3 },
   detailsPane: { flex: 2 },
   introduction: { gap: SPACING.sm, paddingVertical: SPACING.xs },
 });

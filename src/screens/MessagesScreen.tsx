@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InlineToasts } from '@/components/classroom/Toasts';
 import { Notice } from '@/components/common/Notice';
 import { PageColumn } from '@/components/common/PageColumn';
 import { EDGES_ABOVE_BOTTOM_BAR, ScreenFrame } from '@/components/common/ScreenFrame';
@@ -41,9 +42,11 @@ export function MessagesScreen(): ReactNode {
   return (
     <ScreenFrame edges={EDGES_ABOVE_BOTTOM_BAR}>
       <ScreenHeader width="reading" title={t('messages.title')} subtitle={t('messages.subtitle')} />
+      <InlineToasts />
       <PageColumn width="reading">
         {!isConnected && (
           <Notice
+            inline
             icon="cloud-offline"
             title={t('classroom.notConnected')}
             body={t(`classroom.connection.${connectionState}`)}

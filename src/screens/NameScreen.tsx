@@ -3,6 +3,7 @@ import { getNameError } from '@protocol/studentName';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ClassTitle } from '@/components/classroom/ClassTitle';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { IconBox } from '@/components/common/IconBox';
@@ -54,9 +55,7 @@ export function NameScreen({ route }: ScreenProps<'Name'>): ReactNode {
           <AppText centered size="small" color="secondaryText">
             {t('name.joining')}
           </AppText>
-          <AppText role="heading" bold centered size="display" numberOfLines={isHeightLimited ? 1 : 3}>
-            {route.params.className}
-          </AppText>
+          <ClassTitle name={route.params.className} centered numberOfLines={isHeightLimited ? 2 : 4} />
         </View>
       </View>
       <TextField

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InlineToasts } from '@/components/classroom/Toasts';
 import { EDGES_ABOVE_BOTTOM_BAR, ScreenFrame } from '@/components/common/ScreenFrame';
 import { NoteEditor } from '@/components/notes/NoteEditor';
 import { useServices } from '@/context/appContext';
@@ -16,6 +17,7 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
         draft={draft}
         closeIcon="chevron-back"
         closeLabel={t('common.back')}
+        footer={<InlineToasts />}
         onClose={navigation.goBack}
       />
     </ScreenFrame>

@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '@/components/common/Button';
 import { Overlay } from '@/components/common/Overlay';
 import { NoteEditor } from '@/components/notes/NoteEditor';
 import { RelayStage } from '@/components/watch/RelayStage';
@@ -48,17 +47,8 @@ function WatchScreen({ presenterName }: { presenterName: string }): ReactNode {
       <SafeAreaView style={[styles.screen, isLandscape && styles.landscape]}>
         <RelayStage
           presenterName={presenterName}
-          action={
-            !draft && (
-              <Button
-                shape="pill"
-                variant="onStage"
-                icon="create-outline"
-                label={t('notes.write')}
-                onPress={() => setDraft(createNoteDraft(notes, null))}
-              />
-            )
-          }
+          isNotePanelOpen={draft !== null}
+          onWriteNote={() => setDraft(createNoteDraft(notes, null))}
         />
         {draft && (
           // The panel is inside the safe area, so its own provider gives the toolbar no second inset.

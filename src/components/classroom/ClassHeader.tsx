@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { LogoMark } from '../common/LogoMark';
 import { NameAvatar } from '../common/NameAvatar';
+import { ClassTitle } from './ClassTitle';
 import { LeaveButton } from './LeaveButton';
 
 export function ClassHeader({ session }: { session: ClassSession }): ReactNode {
@@ -32,9 +33,7 @@ export function ClassHeader({ session }: { session: ClassSession }): ReactNode {
         </View>
         <LeaveButton />
       </View>
-      <AppText role="heading" bold size="display" color="onDark" numberOfLines={2}>
-        {session.className}
-      </AppText>
+      <ClassTitle name={session.className} color="onDark" numberOfLines={3} />
       <View style={styles.student}>
         <NameAvatar name={session.displayName} color="brand" fill="onDark" />
         <AppText color="onDark" style={styles.studentName}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsHeightLimited } from '@/hooks/useIsHeightLimited';
 import { SPACING, type Tone } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -28,6 +29,7 @@ export function FeatureTile({
   badge,
   onPress,
 }: FeatureTileProps): ReactNode {
+  const isHeightLimited = useIsHeightLimited();
   const iconBox = <IconBox icon={icon} tone={tone} />;
   const pill = badge && <Pill label={badge} tone={tone} />;
   const detail = <RowDetail truncated>{summary}</RowDetail>;
@@ -43,7 +45,7 @@ export function FeatureTile({
   }
   return (
     <Card style={styles.card}>
-      <Touchable onPress={onPress} style={styles.column}>
+      <Touchable onPress={onPress} style={[styles.column, isHeightLimited && styles.shortColumn]}>
         {iconBox}
         <View>
           <AppText bold size="title">
@@ -60,5 +62,6 @@ export function FeatureTile({
 const styles = StyleSheet.create({
   card: { flex: 1 },
   column: { flexDirection: 'column', alignItems: 'stretch', gap: SPACING.xxl, padding: SPACING.xl },
+  shortColumn: { gap: SPACING.sm, paddingVertical: SPACING.md },
   pill: { position: 'absolute', top: SPACING.xl, right: SPACING.xl },
 });

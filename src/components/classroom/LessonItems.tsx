@@ -5,6 +5,7 @@ import { useFileList, useNoteList } from '@/hooks/useSchoolbag';
 import { CardGrid } from '../common/CardGrid';
 import { SectionPlaceholder } from '../common/Section';
 import { FileRow } from '../schoolbag/FileRow';
+import { MenuHost } from '../schoolbag/MenuHost';
 import { NoteRow } from '../schoolbag/NoteRow';
 
 const MAX_ITEM_COUNT = 6;
@@ -23,5 +24,9 @@ export function LessonItems({ classId }: { classId: string }): ReactNode {
   const items = orderBy([...noteItems, ...fileItems], ['time'], ['desc']).slice(0, MAX_ITEM_COUNT);
 
   if (items.length === 0) return <SectionPlaceholder text={t('classroom.nothingYet')} />;
-  return <CardGrid>{items.map(({ row }) => row)}</CardGrid>;
+  return (
+    <MenuHost>
+      <CardGrid>{items.map(({ row }) => row)}</CardGrid>
+    </MenuHost>
+  );
 }

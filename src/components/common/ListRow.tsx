@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** In a narrower window, a badge beside the text would leave the title a few characters. */
+const MIN_INLINE_BADGE_WIDTH = 360;
 
 interface ListRowProps {
   leading: ReactNode;
@@ -30,6 +33,7 @@ export function ListRow({
   ...pressProps
 }: ListRowProps): ReactNode {
   const { hasLargeText } = useWindowLayout();
+  const isBadgeBelow = useWindowDimensions().width < MIN_INLINE_BADGE_WIDTH || hasLargeText;
   const Content = pressProps.onPress ? Touchable : View;
   return (
     <View style={styles.row}>
@@ -40,9 +44,9 @@ export function ListRow({
             {title}
           </AppText>
           {children}
-          {hasLargeText && <View style={styles.badgeLine}>{badge}</View>}
+          {isBadgeBelow && badge && <View style={styles.badgeLine}>{badge}</View>}
         </View>
-        {!hasLargeText && badge}
+        {!isBadgeBelow && badge}
         {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
       </Content>
       {actions}
@@ -53,13 +57,14 @@ export function ListRow({
 interface RowDetailProps {
   children: string;
   color?: ColorName;
-  /** Limits the text to one line. */
+  /** Limits the text to one line, or two at a large text size. */
   truncated?: boolean;
 }
 
 export function RowDetail({ children, color = 'secondaryText', truncated }: RowDetailProps): ReactNode {
+  const maxLineCount = useWindowLayout().hasLargeText ? 2 : 1;
   return (
-    <AppText size="small" color={color} numberOfLines={truncated ? 1 : undefined}>
+    <AppText size="small" color={color} numberOfLines={truncated ? maxLineCount : undefined}>
       {children}
     </AppText>
   );
@@ -77,5 +82,5 @@ const styles = StyleSheet.create({
   },
   contentBeforeActions: { paddingRight: SPACING.xs },
   text: { flex: 1 },
-  badgeLine: { flexDirection: 'row' },
+  badgeLine: { flexDirection: 'row', marginTop: SPACING.xs },
 });

@@ -12,6 +12,8 @@ interface NoticeProps {
   body?: string;
   tone?: Tone;
   icon?: IconName;
+  /** Puts a short `body` at the end of the title's line. */
+  inline?: boolean;
   onDismiss?(): void;
 }
 
@@ -20,6 +22,7 @@ export function Notice({
   body,
   tone = 'warning',
   icon = 'alert-circle',
+  inline,
   onDismiss,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +30,7 @@ export function Notice({
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} />
-      <View style={styles.text}>
+      <View style={[styles.text, inline && styles.inlineText]}>
         <AppText bold size="small" color={tone}>
           {title}
         </AppText>
@@ -47,4 +50,11 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, borderRadius: RADIUS.card },
   text: { flex: 1, padding: SPACING.md },
+  inlineText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingRight: SPACING.lg,
+  },
 });

@@ -1,11 +1,16 @@
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { OVERLAY_LEVELS, OverlayContext, type OverlayStore } from '@/context/overlayContext';
 import { useBackButton } from '@/hooks/useBackButton';
+import { FocusLayer } from './FocusLayer';
 
-/** Draws the open overlays above `children`. Only the front one is exposed to screen readers and to Back. */
+function moveFocusTo(view: View | null): void {
+  if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}
+
+/** Draws the open overlays above `children`. Only the front one receives focus and Back. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState<OverlayStore>(() => createStore(() => ({})));
   const overlays = sortBy(Object.entries(useStore(store)), [
@@ -17,22 +22,21 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <OverlayContext value={store}>
-      {/* Without collapsable={false}, toggling aria-hidden would reparent the native views below. */}
-      <View collapsable={false} aria-hidden={frontOverlay !== undefined} style={styles.screens}>
+      <FocusLayer isCovered={frontOverlay !== undefined} style={styles.screens}>
         {children}
-      </View>
+      </FocusLayer>
       {overlays.map(([id, overlay]) => (
-        <View
+        <FocusLayer
           key={id}
-          collapsable={false}
+          ref={overlay === frontOverlay ? moveFocusTo : undefined}
+          isCovered={overlay !== frontOverlay}
           role="dialog"
           aria-label={overlay.label}
-          aria-hidden={overlay !== frontOverlay}
           onAccessibilityEscape={overlay.onRequestClose}
           style={StyleSheet.absoluteFill}
         >
           {overlay.content}
-        </View>
+        </FocusLayer>
       ))}
     </OverlayContext>
   );

@@ -2,19 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 
 interface PillProps {
   label: string;
   tone: Tone;
-  icon?: IconName;
+  large?: boolean;
 }
 
-export function Pill({ label, tone, icon }: PillProps): ReactNode {
+export function Pill({ label, tone, large }: PillProps): ReactNode {
   return (
-    <View style={[styles.pill, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
-      {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText bold size="caption" color={tone}>
+    <View style={[styles.pill, large && styles.large, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
+      <AppText bold size={large ? 'small' : 'caption'} color={tone}>
         {label}
       </AppText>
     </View>
@@ -22,12 +20,6 @@ export function Pill({ label, tone, icon }: PillProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.round,
-  },
+  pill: { paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADIUS.round },
+  large: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

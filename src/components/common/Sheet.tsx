@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'flex-end',
     backgroundColor: palette.scrim,
   },
-  dialogScrim: { justifyContent: 'center', paddingBottom: SPACING.xl },
+  dialogScrim: { justifyContent: 'center', paddingBottom: SPACING.lg },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.surface,
   },
-  dialog: { padding: SPACING.xs, borderRadius: RADIUS.sheet },
+  dialog: { padding: SPACING.xs, borderWidth: 1, borderColor: palette.border, borderRadius: RADIUS.sheet },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAutoDismiss } from '@/hooks/useAutoDismiss';
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, SPACING } from '@/theme';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { SlideIn } from './SlideIn';
@@ -42,6 +42,7 @@ const useStyles = createThemedStyles((palette) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    marginBottom: SPACING.sm,
     backgroundColor: palette.raisedSurface,
     boxShadow: `0 8px 24px ${palette.shadow}`,
   },

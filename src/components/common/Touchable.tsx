@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/theme';
+import { useTabIndex } from './FocusLayer';
 
 interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
@@ -11,6 +12,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
   return (
     <Pressable
       role="button"
+      tabIndex={useTabIndex()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />

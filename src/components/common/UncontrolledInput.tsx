@@ -8,6 +8,7 @@ import {
   TEXT_SIZES,
   usePalette,
 } from '@/theme';
+import { useTabIndex } from './FocusLayer';
 
 export interface UncontrolledInputProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
   ref?: Ref<TextInput>;
@@ -26,6 +27,7 @@ export function UncontrolledInput({
   return (
     <TextInput
       aria-label={label}
+      tabIndex={useTabIndex()}
       defaultValue={initialValue}
       placeholderTextColor={palette.secondaryText}
       cursorColor={palette.primary}

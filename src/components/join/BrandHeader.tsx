@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { AppText } from '../common/AppText';
 import { LogoMark } from '../common/LogoMark';
@@ -9,6 +10,7 @@ import { SchoolbagButton } from './SchoolbagButton';
 export function BrandHeader(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { hasLargeText } = useWindowLayout();
   return (
     <View style={styles.header}>
       <View style={styles.logo}>
@@ -18,9 +20,11 @@ export function BrandHeader(): ReactNode {
         <AppText role="heading" bold size="title">
           {t('app.name')}
         </AppText>
-        <AppText size="caption" color="secondaryText">
-          {t('app.tagline')}
-        </AppText>
+        {!hasLargeText && (
+          <AppText size="caption" color="secondaryText">
+            {t('app.tagline')}
+          </AppText>
+        )}
       </View>
       <SchoolbagButton />
     </View>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsHeightLimited } from '@/hooks/useIsHeightLimited';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme';
 import { ScrollingPageColumn } from '../common/PageColumn';
@@ -13,10 +14,11 @@ interface FormPageProps {
 
 export function FormPage({ title, headerAction, children }: FormPageProps): ReactNode {
   const { gutter } = useWindowLayout();
+  const paddingTop = useIsHeightLimited() ? 0 : gutter;
   return (
     <ScreenFrame>
       <ScreenHeader title={title}>{headerAction}</ScreenHeader>
-      <ScrollingPageColumn width="form" style={{ gap: SPACING.lg, paddingTop: gutter }}>
+      <ScrollingPageColumn width="form" style={{ gap: SPACING.lg, paddingTop }}>
         {children}
       </ScrollingPageColumn>
     </ScreenFrame>

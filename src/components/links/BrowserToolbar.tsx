@@ -9,6 +9,9 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 
+/** The web view reports no progress until the server answers. */
+const MIN_VISIBLE_PROGRESS = 0.15;
+
 interface BrowserToolbarProps {
   title: string;
   browser: Browser;
@@ -48,7 +51,11 @@ export function BrowserToolbar({ title, browser, onClose }: BrowserToolbarProps)
       <IconButton icon="refresh" label={t('browser.reload')} onPress={browser.reloadPage} />
       {browser.progress < 1 && !browser.error && (
         <View style={styles.progress}>
-          <ProgressBar label={t('browser.progressLabel')} progress={browser.progress} height={3} />
+          <ProgressBar
+            label={t('browser.progressLabel')}
+            progress={Math.max(browser.progress, MIN_VISIBLE_PROGRESS)}
+            height={3}
+          />
         </View>
       )}
     </View>

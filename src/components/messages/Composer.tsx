@@ -88,7 +88,7 @@ export function Composer({ isConnected, error, onSend, onEdit }: ComposerProps):
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  composer: { gap: SPACING.xs, paddingVertical: 10 },
+  composer: { gap: SPACING.sm, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   input: {
     flex: 1,

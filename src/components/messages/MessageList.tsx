@@ -7,6 +7,7 @@ import type { ChatMessage } from '@/services/models';
 import { SPACING } from '@/theme';
 import { formatDay } from '@/utils/formatting';
 import { AppText } from '../common/AppText';
+import { useTabIndex } from '../common/FocusLayer';
 import { PageColumn } from '../common/PageColumn';
 import { MessageBubble } from './MessageBubble';
 
@@ -24,6 +25,8 @@ export function MessageList({ messages, onRetry }: MessageListProps): ReactNode 
   return (
     <FlatList
       inverted
+      // A hardware keyboard can scroll only a list that takes focus.
+      tabIndex={useTabIndex() ?? 0}
       data={newestFirst}
       keyExtractor={({ id }) => id}
       renderItem={({ item: message, index }) => {

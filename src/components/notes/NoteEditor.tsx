@@ -24,10 +24,11 @@ interface NoteEditorProps {
   draft: NoteDraft;
   closeIcon: IconName;
   closeLabel: string;
+  footer?: ReactNode;
   onClose(): void;
 }
 
-export function NoteEditor({ draft, closeIcon, closeLabel, onClose }: NoteEditorProps): ReactNode {
+export function NoteEditor({ draft, closeIcon, closeLabel, footer, onClose }: NoteEditorProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { note, status, hasSaveFailed, isTitleTooLong, isBodyTooLarge } = useNoteDraft(draft);
@@ -64,7 +65,11 @@ export function NoteEditor({ draft, closeIcon, closeLabel, onClose }: NoteEditor
           label={t('notes.titleLabel')}
           placeholder={t('notes.titlePlaceholder')}
           defaultValue={note.title}
-          onChangeText={draft.setTitle}
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          // Pasted text can contain line breaks.
+          onChangeText={(title) => draft.setTitle(title.replaceAll('\n', ' '))}
           style={styles.title}
         />
         {isTitleTooLong && <FieldError message={t('notes.titleTooLong')} />}
@@ -74,7 +79,7 @@ export function NoteEditor({ draft, closeIcon, closeLabel, onClose }: NoteEditor
           </AppText>
         )}
       </PageColumn>
-      <RichTextBody bodyHtml={note.bodyHtml} onChange={draft.setBodyHtml} />
+      <RichTextBody bodyHtml={note.bodyHtml} footer={footer} onChange={draft.setBodyHtml} />
       {isConfirmingDelete && (
         <DeleteSheet
           name={getNoteTitle(note)}
@@ -91,6 +96,11 @@ const useStyles = createThemedStyles((palette) => ({
   editor: { flex: 1, backgroundColor: palette.background },
   header: { gap: SPACING.xs, paddingTop: SPACING.sm },
   topBar: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10 },
-  title: { fontFamily: FONT_FAMILIES.bold, fontSize: TEXT_SIZES.display.fontSize },
+  title: {
+    maxHeight: 84,
+    paddingTop: 0,
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: TEXT_SIZES.display.fontSize,
+  },
   details: { marginBottom: SPACING.sm },
 }));

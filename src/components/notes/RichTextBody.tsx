@@ -14,11 +14,13 @@ import { FormatToolbar, type FormatAction } from './FormatToolbar';
 interface RichTextBodyProps {
   /** Written to the page when it loads and after a refused edit, never during typing. */
   bodyHtml: string;
+  /** Shown between the text and the toolbar. */
+  footer?: ReactNode;
   /** Returns false to refuse the edit. */
   onChange(bodyHtml: string): boolean;
 }
 
-export function RichTextBody({ bodyHtml, onChange }: RichTextBodyProps): ReactNode {
+export function RichTextBody({ bodyHtml, footer, onChange }: RichTextBodyProps): ReactNode {
   const { t } = useTranslation();
   const { views, device } = useAppContext();
   const palette = usePalette();
@@ -80,6 +82,7 @@ export function RichTextBody({ bodyHtml, onChange }: RichTextBodyProps): ReactNo
           </View>
         )}
       </PageColumn>
+      {footer}
       <FormatToolbar activeActions={activeActions} onAction={applyAction} />
     </>
   );

@@ -3,26 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDownloadedBytes } from '@/hooks/useSchoolbag';
 import type { ReceivedFile } from '@/services/models';
-import { canRetryDownload } from '@/services/transfers/transferService';
-import { SPACING } from '@/theme';
 import { formatByteCount, joinDetails } from '@/utils/formatting';
-import { Pill } from '../common/Pill';
 import { RowDetail } from '../common/ListRow';
 import { ProgressBar } from '../common/ProgressBar';
 
-/** The progress or failure of a file that is not done. A tap on the enclosing row retries. */
+/** The progress or failure of a file that is not done. */
 export function DownloadStatus({ file }: { file: ReceivedFile }): ReactNode {
   const { t } = useTranslation();
   const downloadedBytes = useDownloadedBytes(file.id);
   const totalSize = formatByteCount(file.sizeBytes);
 
   if (file.failureReason) {
-    return (
-      <View style={styles.failure}>
-        <RowDetail color="danger">{t(`files.failures.${file.failureReason}`)}</RowDetail>
-        {canRetryDownload(file) && <Pill tone="primary" icon="refresh" label={t('files.retry')} />}
-      </View>
-    );
+    return <RowDetail color="danger">{t(`files.failures.${file.failureReason}`)}</RowDetail>;
   }
   if (downloadedBytes === null) return <RowDetail>{joinDetails(t('files.queued'), totalSize)}</RowDetail>;
   return (
@@ -39,13 +31,5 @@ export function DownloadStatus({ file }: { file: ReceivedFile }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  failure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-    marginTop: 2,
-  },
   progress: { gap: 6 },
 });

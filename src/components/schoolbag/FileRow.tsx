@@ -1,72 +1,50 @@
-import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useServices } from '@/context/appContext';
+import { memo } from 'react';
 import { useFileActions } from '@/hooks/useFileActions';
 import type { ReceivedFile } from '@/services/models';
 import { canRetryDownload } from '@/services/transfers/transferService';
-import { splitFileName } from '@/utils/fileNames';
 import { formatByteCount, formatTimestamp, joinDetails } from '@/utils/formatting';
 import { Card } from '../common/Card';
 import { ListRow, RowDetail } from '../common/ListRow';
 import { DownloadStatus } from './DownloadStatus';
+import { FileMenu } from './FileMenu';
 import { FileTypeIcon } from './FileTypeIcon';
-import { ItemMenu, type MenuAction } from './ItemMenu';
 import { MenuButton } from './MenuButton';
+import { useShowMenu } from './MenuHost';
 import { OperationFailureSheet } from './OperationFailureSheet';
-
-const MAX_FILE_NAME_LENGTH = 200;
+import { RetryBadge } from './RetryBadge';
 
 export const FileRow = memo(function FileRow({ file }: { file: ReceivedFile }) {
-  const { t } = useTranslation();
-  const { files } = useServices();
-  const { operation, openFile, shareFile, retryDownload } = useFileActions(file);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const icon = <FileTypeIcon fileName={file.fileName} />;
-  const size = formatByteCount(file.sizeBytes);
-
-  function getActions(): MenuAction[] {
-    if (canRetryDownload(file)) return [{ icon: 'refresh', label: t('files.retry'), onPress: retryDownload }];
-    if (file.status !== 'done') return [];
-    return [
-      { icon: 'open-outline', label: t('files.open'), onPress: openFile },
-      { icon: 'share-outline', label: t('files.share'), onPress: shareFile },
-    ];
-  }
+  const showMenu = useShowMenu();
+  const { operation, openFile, retryDownload } = useFileActions(file);
 
   function openMenu(): void {
-    setIsMenuOpen(true);
+    showMenu(<FileMenu initialFile={file} />);
   }
 
-  const actions = getActions();
+  function handlePress(): void {
+    if (file.status === 'done') openFile();
+    else if (canRetryDownload(file)) retryDownload();
+    else openMenu();
+  }
 
   return (
     <Card fillsCell>
       <ListRow
-        leading={icon}
+        leading={<FileTypeIcon fileName={file.fileName} />}
         title={file.fileName}
+        badge={canRetryDownload(file) && <RetryBadge />}
         actions={<MenuButton name={file.fileName} onPress={openMenu} />}
-        onPress={actions[0]?.onPress ?? openMenu}
+        onPress={handlePress}
         onLongPress={openMenu}
       >
         {file.status === 'done' ? (
-          <RowDetail>{joinDetails(size, formatTimestamp(file.receivedAt))}</RowDetail>
+          <RowDetail>
+            {joinDetails(formatByteCount(file.sizeBytes), formatTimestamp(file.receivedAt))}
+          </RowDetail>
         ) : (
           <DownloadStatus file={file} />
         )}
       </ListRow>
-      {isMenuOpen && (
-        <ItemMenu
-          icon={icon}
-          name={file.fileName}
-          detail={joinDetails(size, file.className)}
-          actions={actions}
-          editableName={splitFileName(file.fileName).baseName}
-          maxNameLength={MAX_FILE_NAME_LENGTH}
-          onRename={(baseName) => operation.runOperation('rename', () => files.renameFile(file, baseName))}
-          onDelete={() => operation.runOperation('delete', () => files.deleteFile(file))}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
       <OperationFailureSheet operation={operation} />
     </Card>
   );

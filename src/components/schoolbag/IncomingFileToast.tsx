@@ -13,6 +13,7 @@ import { Toast } from '../common/Toast';
 import { DownloadStatus } from './DownloadStatus';
 import { FileTypeIcon } from './FileTypeIcon';
 import { OperationFailureSheet } from './OperationFailureSheet';
+import { RetryBadge } from './RetryBadge';
 
 /** One toast for all incoming files. It shows the running download, else a failure, else the last file saved. */
 export function IncomingFileToast(): ReactNode {
@@ -50,6 +51,7 @@ function FileToast({ file, savedCount, totalCount }: FileToastProps): ReactNode 
       <ListRow
         leading={<FileTypeIcon fileName={file.fileName} />}
         title={file.fileName}
+        badge={canRetryDownload(file) && <RetryBadge />}
         onPress={isDone ? openFile : handleRetry}
       >
         {isDone ? (

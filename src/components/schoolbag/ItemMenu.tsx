@@ -28,7 +28,6 @@ interface ItemMenuProps {
   maxNameLength: number;
   onRename(name: string): void;
   onDelete(): void;
-  onClose(): void;
 }
 
 /** The action sheet of a note or file, followed by its rename or delete step. */
@@ -41,31 +40,35 @@ export function ItemMenu({
   maxNameLength,
   onRename,
   onDelete,
-  onClose,
 }: ItemMenuProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'rename' | 'delete' | 'closed'>('menu');
+
+  function closeMenu(): void {
+    setStep('closed');
+  }
 
   function closeAndRun(action: () => void): void {
-    onClose();
+    closeMenu();
     action();
   }
 
+  if (step === 'closed') return null;
   if (step === 'rename') {
     return (
       <RenameSheet
         initialName={editableName}
         maxNameLength={maxNameLength}
         onRename={(newName) => closeAndRun(() => onRename(newName))}
-        onCancel={onClose}
+        onCancel={closeMenu}
       />
     );
   }
   if (step === 'delete')
-    return <DeleteSheet name={name} onConfirm={() => closeAndRun(onDelete)} onCancel={onClose} />;
+    return <DeleteSheet name={name} onConfirm={() => closeAndRun(onDelete)} onCancel={closeMenu} />;
   return (
-    <Sheet label={name} onRequestClose={onClose}>
+    <Sheet label={name} onRequestClose={closeMenu}>
       <View style={styles.menu}>
         <ListRow
           leading={icon}
@@ -76,7 +79,7 @@ export function ItemMenu({
               size={20}
               color="secondaryText"
               label={t('common.close')}
-              onPress={onClose}
+              onPress={closeMenu}
             />
           }
         >

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { LoadStatus } from '@/services/models';
 import { SPACING } from '@/theme';
+import { InlineToasts } from '../classroom/Toasts';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardGrid';
 import { Notice } from '../common/Notice';
@@ -12,6 +13,7 @@ import { EDGES_ABOVE_BOTTOM_BAR, ScreenFrame } from '../common/ScreenFrame';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SkeletonList } from '../common/SkeletonList';
 import { StatusView } from '../common/StatusView';
+import { MenuHost } from './MenuHost';
 import { SearchField } from './SearchField';
 
 interface SchoolbagPageProps<Item> {
@@ -82,9 +84,10 @@ export function SchoolbagPage<Item>(props: SchoolbagPageProps<Item>): ReactNode 
         )}
       </PageColumn>
       <View style={styles.content}>
-        {renderContent()}
+        <MenuHost>{renderContent()}</MenuHost>
         {props.floatingButton}
       </View>
+      <InlineToasts />
     </ScreenFrame>
   );
 }

@@ -1,74 +1,72 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '@/context/appContext';
 import { useHasFrame, useRelayState } from '@/hooks/useRelay';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Icon, type IconName } from '../common/Icon';
 import { NameAvatar } from '../common/NameAvatar';
 import { FrameView } from './FrameView';
+import { StreamStatus } from './StreamStatus';
 
 interface RelayStageProps {
   presenterName: string;
-  /** A button for the bottom right corner. */
-  action: ReactNode;
+  isNotePanelOpen: boolean;
+  onWriteNote(): void;
 }
 
-export function RelayStage({ presenterName: name, action }: RelayStageProps): ReactNode {
+/** The controls have a row of their own, so they cover no part of the frame. */
+export function RelayStage({
+  presenterName: name,
+  isNotePanelOpen,
+  onWriteNote,
+}: RelayStageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isPaused } = useRelayState();
+  const { exitRelay } = useServices().relay;
+  const { isPaused, canExit } = useRelayState();
+  const { hasLargeText } = useWindowLayout();
   const hasFrame = useHasFrame();
-
-  return (
-    <View style={styles.stage}>
-      <FrameView label={t('watch.frameLabel', { name })} />
-      {!hasFrame && (
-        <StreamStatus
-          icon="hourglass-outline"
-          title={t('watch.waitingTitle', { name })}
-          body={t('watch.waitingBody')}
-        />
-      )}
-      {hasFrame && isPaused && (
-        <StreamStatus
-          icon="pause-circle-outline"
-          title={t('watch.pausedTitle')}
-          body={t('watch.pausedBody')}
-        />
-      )}
-      <View style={styles.presenter}>
-        <NameAvatar name={name} color="onDark" fill="brand" />
-        <AppText bold color="onDark" style={styles.presenterName}>
-          {t('watch.presenter', { name })}
-        </AppText>
-      </View>
-      <View style={styles.action}>{action}</View>
-    </View>
+  const status = hasFrame ? 'paused' : 'waiting';
+  const exitButton = canExit && (
+    <Button
+      shape={isNotePanelOpen ? 'pill' : 'block'}
+      icon="exit-outline"
+      label={t('watch.exit')}
+      onPress={exitRelay}
+    />
   );
-}
 
-function StreamStatus({ icon, title, body }: { icon: IconName; title: string; body: string }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { relay } = useServices();
-  const { canExit } = useRelayState();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <View role="status" style={styles.status}>
-        <Icon name={icon} size={40} color="onDarkSecondary" />
-        <AppText bold centered size="heading" color="onDark">
-          {title}
-        </AppText>
-        <AppText centered size="small" color="onDarkSecondary">
-          {body}
-        </AppText>
-        {canExit && (
-          <View style={styles.exitButton}>
-            <Button icon="exit-outline" label={t('watch.exit')} onPress={relay.exitRelay} />
-          </View>
+    <View style={styles.fill}>
+      <View style={[styles.controls, hasLargeText && styles.wrappingControls]}>
+        <View style={styles.presenter}>
+          <NameAvatar name={name} color="onDark" fill="brand" />
+          <AppText bold color="onDark" numberOfLines={1} ellipsizeMode="middle" style={styles.presenterName}>
+            {t('watch.presenter', { name })}
+          </AppText>
+        </View>
+        {/* The note panel can leave too little height for a button in StreamStatus. */}
+        {isNotePanelOpen ? (
+          exitButton
+        ) : (
+          <Button
+            shape="pill"
+            variant="onStage"
+            icon="create-outline"
+            label={t('notes.write')}
+            onPress={onWriteNote}
+          />
+        )}
+      </View>
+      <View style={styles.fill}>
+        <FrameView label={t('watch.frameLabel', { name })} />
+        {(!hasFrame || isPaused) && (
+          <StreamStatus status={status} presenterName={name} isCompact={isNotePanelOpen}>
+            {!isNotePanelOpen && exitButton}
+          </StreamStatus>
         )}
       </View>
     </View>
@@ -76,33 +74,25 @@ function StreamStatus({ icon, title, body }: { icon: IconName; title: string; bo
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  stage: { flex: 1, alignItems: 'flex-start', justifyContent: 'space-between', padding: SPACING.lg },
+  fill: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  wrappingControls: { flexWrap: 'wrap' },
   presenter: {
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: 7,
     paddingRight: SPACING.lg,
-    borderRadius: RADIUS.sheet,
+    borderRadius: RADIUS.round,
     backgroundColor: palette.stageControl,
   },
   presenterName: { flexShrink: 1 },
-  action: { alignSelf: 'flex-end' },
-  scrim: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.xl,
-    backgroundColor: palette.scrim,
-  },
-  status: {
-    width: '100%',
-    maxWidth: 360,
-    alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.xl,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: palette.stageControl,
-  },
-  exitButton: { marginTop: SPACING.sm },
 }));
