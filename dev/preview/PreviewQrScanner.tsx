@@ -1,9 +1,11 @@
+import { invariant } from 'es-toolkit';
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import type { CameraPermission, QrScannerProps } from '@/device/deviceViews';
 import { previewOptions } from './previewOptions';
 
 export function usePreviewCameraPermission(): CameraPermission {
   const [status, setStatus] = useState(previewOptions.camera);
+  invariant(status !== 'faulty', 'Rendering fails because camera=faulty');
   const grantPermission = (): void => setStatus('granted');
   return { status, requestPermission: grantPermission, openSettings: grantPermission };
 }

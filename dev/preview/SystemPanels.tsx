@@ -24,7 +24,7 @@ interface SharedScreenPanelProps {
 
 export function SharedScreenPanel({ canvas, onSystemStop }: SharedScreenPanelProps): ReactNode {
   return (
-    <section data-stand-in aria-label="模擬的螢幕" style={{ ...PANEL_STYLE, top: 72, width: 180 }}>
+    <section data-stand-in aria-label="模擬的螢幕" style={{ ...PANEL_STYLE, top: 72, width: 124 }}>
       <strong>正在分享的範例畫面</strong>
       <div ref={(container) => container?.replaceChildren(canvas)} />
       <button onClick={onSystemStop}>模擬系統停止</button>

@@ -1,21 +1,14 @@
 import { asyncNoop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import type { Device, KeyValueStorage } from '@/device/device';
+import type { Device } from '@/device/device';
 import { addDomListener } from './domEvents';
 import { previewFileSharing, previewFileStore } from './previewFiles';
 import { createPreviewScreenCapture } from './previewScreenCapture';
-
-/** sessionStorage survives a reload and is separate for each tab, so two tabs are two students. */
-const tabStorage: KeyValueStorage = {
-  getAllKeys: async () => Object.keys(sessionStorage),
-  multiGet: async (keys) => keys.map((key) => [key, sessionStorage.getItem(key)]),
-  setItem: async (key, value) => sessionStorage.setItem(key, value),
-  removeItem: async (key) => sessionStorage.removeItem(key),
-};
+import { previewStorage } from './previewStorage';
 
 export function createPreviewDevice(): Device {
   return {
-    storage: tabStorage,
+    storage: previewStorage,
     screenCapture: createPreviewScreenCapture(),
     fileStore: previewFileStore,
     fileSharing: previewFileSharing,
