@@ -10,14 +10,15 @@ export const TEST_CLASS = {
   joinCode: '418203',
 };
 
-export function createRefusal(reason) {
-  return Object.assign(new Error(reason), { details: { reason } });
+export function createRefusal(reason, status) {
+  return Object.assign(new Error(reason), { details: { reason, status } });
 }
 
 /** An in-memory server and teacher for tests on a fake clock. `client` is the app's HubClient. */
 export function createFakeHub() {
   const server = createStore(() => ({
     isNetworkUp: true,
+    areNewConnectionsStalled: false,
     hubSeenAt: Date.now(),
     membershipStatuses: {},
     commands: [],
@@ -68,7 +69,9 @@ export function createFakeHub() {
   function sendCommand(type, payload = {}, recipientId = 'all') {
     const { commands } = server.getState();
     const id = `command-${commands.length + 1}`;
-    server.setState({ commands: [...commands, { id, type, payload, recipientId }] });
+    server.setState({
+      commands: [...commands, { id, type, payload, recipientId, issuedAt: Date.now() + commands.length }],
+    });
     return id;
   }
 

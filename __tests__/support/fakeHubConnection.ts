@@ -1,7 +1,7 @@
 import { runStoreEffect } from '@/utils/subscriptions';
 
 /** Like a Firestore instance, it queues operations while the network is down and drops them on close(). */
-export function createFakeHubConnection(server, { studentId, onPermissionDenied }) {
+export function createFakeHubConnection(server, { studentId, onPermissionDenied, onListenerFailed }) {
   function isReachable() {
     return server.getState().isNetworkUp && !connection.isClosed && !connection.isStalled;
   }
@@ -49,11 +49,15 @@ export function createFakeHubConnection(server, { studentId, onPermissionDenied 
   const connection = {
     openedAt: Date.now(),
     isClosed: false,
-    isStalled: false,
+    isStalled: server.getState().areNewConnectionsStalled,
+    failListener: onListenerFailed,
     denyPermission: onPermissionDenied,
     close: () => void (connection.isClosed = true),
     sendHeartbeat: jest.fn(() => runOnServer(() => Date.now())),
-    listenToHub: (onValue) => listenToServer((state) => state.hubSeenAt, onValue),
+    listenToHub(onValue, onUnreachable) {
+      if (!server.getState().isNetworkUp) onUnreachable();
+      return listenToServer((state) => state.hubSeenAt, onValue);
+    },
     listenToMembership: (onValue) => listenToServer((state) => state.membershipStatuses[studentId], onValue),
     listenToCommands: (onValue) => listenToServer((state) => state.commands, onValue),
     listenToAcks: (onValue) =>

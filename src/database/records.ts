@@ -57,15 +57,16 @@ export const receivedFileSchema = z.object({
   failureReason: z.enum(['download_failed', 'no_space', 'file_too_large']).nullable(),
   isOpened: z.boolean(),
   receivedAt: dateTimeSchema,
+  /** The server time of the newest offer of this transfer. */
+  offeredAt: dateTimeSchema,
 });
 export type ReceivedFile = z.infer<typeof receivedFileSchema>;
 
-/** Keeps a deleted file from being downloaded again. */
+/** Keeps a deleted file from being downloaded again, unless the teacher makes a newer offer. */
 export const deletedTransferSchema = receivedFileSchema.pick({
   classId: true,
   transferId: true,
-  status: true,
-  failureReason: true,
+  offeredAt: true,
 });
 export type DeletedTransfer = z.infer<typeof deletedTransferSchema>;
 

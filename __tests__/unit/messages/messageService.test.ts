@@ -67,14 +67,30 @@ describe('delivery', () => {
 
   it('turns failed into sent on a late confirmation', async () => {
     const { messages, hub } = await startJoinedServices();
+    let confirmMessage;
+    hub.connections[0].sendMessage.mockReturnValue(new Promise((resolve) => (confirmMessage = resolve)));
     hub.cutNetwork();
     messages.sendMessage('一');
     await advanceTime(11_000);
 
-    hub.restoreNetwork();
+    confirmMessage();
     await advanceTime();
 
     expect(getStatuses(messages)).toEqual(['sent']);
+  });
+
+  it('retries after an outage that is too short to change the connection state', async () => {
+    const { messages, hub } = await startJoinedServices();
+    hub.cutNetwork();
+    messages.sendMessage('一');
+    await advanceTime(2_000);
+    messages.sendMessage('二');
+    await advanceTime(10_000);
+
+    hub.restoreNetwork();
+    await advanceTime(10_000);
+
+    expect(hub.getMessageTexts()).toEqual(['一', '二']);
   });
 
   it('retries under the same id, so the server stores the message once', async () => {

@@ -73,6 +73,45 @@ describe('an offer', () => {
     expect(hub.downloadBytes).toHaveBeenCalledTimes(1);
   });
 
+  it('is received after its transfer document was unreadable for a minute', async () => {
+    const { hub } = await startJoinedServices();
+    const fetchTransfer = jest
+      .spyOn(hub.connections[0], 'fetchTransfer')
+      .mockRejectedValue(new Error('Unavailable'));
+    const commandId = hub.offerFile('講義.pdf');
+    await advanceTime(60_000);
+
+    fetchTransfer.mockRestore();
+    await advanceTime(5_000);
+
+    expect(hub.getAckStatus(commandId)).toBe('file_saved');
+  });
+
+  it('is downloaded again when the teacher repeats it after the file was deleted', async () => {
+    const services = await startJoinedServices();
+    services.hub.offerFile('講義.pdf');
+    await advanceTime();
+    await services.files.deleteFile(listFiles(services)[0]);
+
+    services.hub.sendCommand('file_offer', { transferId: 'transfer-1' });
+    await advanceTime();
+
+    expect(listFiles(services)).toMatchObject([{ fileName: '講義.pdf', status: 'done' }]);
+  });
+
+  it('stays deleted when the teacher had repeated it before', async () => {
+    const services = await startJoinedServices();
+    services.hub.offerFile('講義.pdf');
+    await advanceTime();
+    services.hub.sendCommand('file_offer', { transferId: 'transfer-1' });
+    await advanceTime();
+
+    await services.files.deleteFile(listFiles(services)[0]);
+    await advanceTime(10_000);
+
+    expect(listFiles(services)).toEqual([]);
+  });
+
   it('stays deleted after a restart and a new join', async () => {
     const services = await startJoinedServices();
     services.hub.offerFile('講義.pdf');

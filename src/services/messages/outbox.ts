@@ -3,7 +3,7 @@ import { withTimeout } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Thread } from '@/database/records';
 import type { HubConnection } from '@/hub/hubClient';
-import { runStoreEffect, type Unsubscribe } from '@/utils/subscriptions';
+import { combineUnsubscribes, runStoreEffect, type Unsubscribe } from '@/utils/subscriptions';
 import type { ChatMessage } from '../models';
 import type { ServiceContext } from '../serviceContext';
 import { selectLiveConnection } from '../session/sessionStore';
@@ -33,6 +33,13 @@ export function startOutbox(
 
   function failSendingMessages(): void {
     updateMessages(store, ({ status }) => status === 'sending', { status: 'failed' });
+  }
+
+  function retryFailedMessages(): void {
+    updateMessages(store, ({ status, canAutoRetry }) => status === 'failed' && canAutoRetry, {
+      status: 'sending',
+      canAutoRetry: false,
+    });
   }
 
   function sendWhileConnected(connection: HubConnection): Unsubscribe {
@@ -70,10 +77,6 @@ export function startOutbox(
       timer = setTimeout(sendNextMessage, Math.max(0, nextSendAt - performance.now()));
     }
 
-    updateMessages(store, ({ status, canAutoRetry }) => status === 'failed' && canAutoRetry, {
-      status: 'sending',
-      canAutoRetry: false,
-    });
     scheduleNextMessage();
     const unsubscribe = store.subscribe(scheduleNextMessage);
 
@@ -87,5 +90,15 @@ export function startOutbox(
 
   // These were interrupted by a restart.
   failSendingMessages();
-  return runStoreEffect(sessionStore, selectLiveConnection, sendWhileConnected);
+  return combineUnsubscribes(
+    runStoreEffect(sessionStore, selectLiveConnection, sendWhileConnected),
+    // A message can be queued while a connection is being replaced, and the new one can fail.
+    runStoreEffect(
+      sessionStore,
+      (state) => state.connectionState === 'reconnecting' || null,
+      failSendingMessages,
+    ),
+    // A short outage fails a message without changing the connection state, so a heartbeat marks the return.
+    runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, retryFailedMessages),
+  );
 }

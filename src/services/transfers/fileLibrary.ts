@@ -105,8 +105,8 @@ export function createFileLibrary({ database, device, reportError }: ServiceCont
         fileName: getAvailableName(file.id, hasExtension ? typedName : typedName + extension),
       });
     },
-    async deleteFile({ id, localPath, classId, transferId, status, failureReason }) {
-      const deletedTransfer = { classId, transferId, status, failureReason };
+    async deleteFile({ id, localPath, classId, transferId, offeredAt }) {
+      const deletedTransfer = { classId, transferId, offeredAt };
       await database.deletedTransfers.writeRecord(id, deletedTransfer);
       await fileStore.deleteFile(localPath);
       store.setState(({ deletedTransfers }) => ({

@@ -1,13 +1,16 @@
-import type { AckStatus } from '@protocol/commands';
 import type { TransferDocument } from '@protocol/documents';
 import type { DeletedTransfer } from '@/database/records';
 import type { HubConnection } from '@/hub/hubClient';
 import { combineUnsubscribes, runStoreEffect, type Unsubscribe } from '@/utils/subscriptions';
 import type { CommandService } from '../commands/commandService';
+import type { FileOffer } from '../commands/hubRequests';
 import type { ServiceContext } from '../serviceContext';
 import type { FileLibrary } from './fileLibrary';
 
-const MAX_FETCH_ATTEMPT_COUNT = 3;
+export interface OfferedTransfer extends TransferDocument {
+  transferId: string;
+  offeredAt: string;
+}
 
 interface OfferListenerOptions {
   classId: string;
@@ -15,58 +18,71 @@ interface OfferListenerOptions {
   commands: CommandService;
   library: FileLibrary;
   /** Must add the file to `library`. */
-  onNewTransfer(transferId: string, transfer: TransferDocument): void;
+  onNewTransfer(transfer: OfferedTransfer): void;
 }
 
-function getAckStatus({ status, failureReason }: DeletedTransfer): AckStatus {
-  return status === 'done' ? 'file_saved' : (failureReason ?? 'download_failed');
-}
-
-/** Fetches each offered transfer that this device has not seen, and acknowledges each offer with its outcome. */
+/** Fetches each offered transfer that this device does not have, and acknowledges each offer with its outcome. */
 export function listenToOffers(
   { sessionStore, reportError }: ServiceContext,
   options: OfferListenerOptions,
 ): Unsubscribe {
   const { classId, connection, commands, library, onNewTransfer } = options;
   const pendingTransferIds = new Set<string>();
-  const attemptCounts = new Map<string, number>();
+  const failedTransferIds = new Set<string>();
 
-  async function fetchTransfer(transferId: string): Promise<void> {
-    const attemptCount = attemptCounts.get(transferId) ?? 0;
-    if (pendingTransferIds.has(transferId) || attemptCount >= MAX_FETCH_ATTEMPT_COUNT) return;
+  async function fetchTransfer(transferId: string, offeredAt: string): Promise<void> {
+    if (pendingTransferIds.has(transferId) || failedTransferIds.has(transferId)) return;
     pendingTransferIds.add(transferId);
-    attemptCounts.set(transferId, attemptCount + 1);
     try {
       const transfer = await connection.fetchTransfer(transferId);
-      if (sessionStore.getState().connection === connection) onNewTransfer(transferId, transfer);
+      if (sessionStore.getState().connection === connection)
+        onNewTransfer({ ...transfer, transferId, offeredAt });
     } catch (error) {
+      failedTransferIds.add(transferId);
       reportError('transfers.fetch', error);
     } finally {
       pendingTransferIds.delete(transferId);
     }
   }
 
-  function indexByTransferId<Item extends DeletedTransfer>(items: Item[]): Map<string, Item> {
-    return new Map(items.filter((item) => item.classId === classId).map((item) => [item.transferId, item]));
+  function syncOffer({ id: commandId, issuedAt, payload: { transferId } }: FileOffer): void {
+    const { files, deletedTransfers } = library.store.getState();
+    const offeredAt = new Date(issuedAt).toISOString();
+    const isSameTransfer = (item: DeletedTransfer): boolean =>
+      item.classId === classId && item.transferId === transferId;
+    const file = files.find(isSameTransfer);
+
+    if (file) {
+      if (file.status !== 'downloading')
+        commands.acknowledgeCommand(commandId, file.failureReason ?? 'file_saved');
+      if (offeredAt > file.offeredAt) {
+        library
+          .updateFile(file.id, { offeredAt })
+          .catch((error) => reportError('transfers.saveOffer', error));
+      }
+    } else if (
+      deletedTransfers.some((deletion) => isSameTransfer(deletion) && deletion.offeredAt >= offeredAt)
+    ) {
+      // With no ack so far, this student never had the file. The teacher can then offer it again.
+      if (!commands.ackStatuses.has(commandId)) commands.acknowledgeCommand(commandId, 'download_failed');
+    } else {
+      void fetchTransfer(transferId, offeredAt);
+    }
   }
 
   function syncOffers(): void {
-    const { loadStatus, files, deletedTransfers } = library.store.getState();
-    if (loadStatus !== 'loaded') return;
-    const filesByTransferId = indexByTransferId(files);
-    const deletionsByTransferId = indexByTransferId(deletedTransfers);
-    for (const { id, payload } of commands.store.getState().fileOffers) {
-      const file = filesByTransferId.get(payload.transferId);
-      if (file?.status === 'downloading') continue;
-      const outcome = file ?? deletionsByTransferId.get(payload.transferId);
-      if (outcome) commands.acknowledgeCommand(id, getAckStatus(outcome));
-      else void fetchTransfer(payload.transferId);
-    }
+    if (library.store.getState().loadStatus === 'loaded')
+      commands.store.getState().fileOffers.forEach(syncOffer);
+  }
+
+  function retryFailedFetches(): void {
+    failedTransferIds.clear();
+    syncOffers();
   }
 
   return combineUnsubscribes(
     commands.store.subscribe(syncOffers),
     library.store.subscribe(syncOffers),
-    runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, syncOffers),
+    runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, retryFailedFetches),
   );
 }

@@ -1,4 +1,3 @@
-import type { TransferDocument } from '@protocol/documents';
 import { invariant, union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { splitFileName } from '@/utils/fileNames';
@@ -9,7 +8,7 @@ import type { ServiceContext } from '../serviceContext';
 import { selectConnection, selectSession } from '../session/sessionStore';
 import { startDownloadQueue, type DownloadProgress } from './downloadQueue';
 import type { FileLibrary } from './fileLibrary';
-import { listenToOffers } from './offerListener';
+import { listenToOffers, type OfferedTransfer } from './offerListener';
 
 const MAX_AUTO_RETRY_COUNT = 2;
 
@@ -44,18 +43,13 @@ export function startTransferService(
     toastStore.setState({ fileIds: [] });
   }
 
-  function addFile(
-    { classId, className }: ClassSession,
-    transferId: string,
-    transfer: TransferDocument,
-  ): void {
+  function addFile({ classId, className }: ClassSession, transfer: OfferedTransfer): void {
     const id = device.createUuid();
     const file: ReceivedFile = {
       ...transfer,
       id,
       classId,
       className,
-      transferId,
       localPath: id + splitFileName(transfer.fileName).extension.toLowerCase(),
       status: 'downloading',
       failureReason: null,
@@ -97,7 +91,7 @@ export function startTransferService(
           connection,
           commands,
           library,
-          onNewTransfer: (transferId, transfer) => addFile(session, transferId, transfer),
+          onNewTransfer: (transfer) => addFile(session, transfer),
         }),
       ),
       queue.cancelDownloads,
