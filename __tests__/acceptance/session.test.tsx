@@ -4,22 +4,28 @@ import {
   addDoc,
   collection,
   connectFirestoreEmulator,
+  doc,
   getFirestore,
   serverTimestamp,
   Timestamp,
+  updateDoc,
 } from 'firebase/firestore';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, TEST_PORTS } from '@dev/emulators/ports';
 import { addCleanup } from '@tests/support/cleanup';
-import { forceQuitAndReopen, renderJoinedApp } from '@tests/support/emulatorApp';
+import { forceQuitAndReopen, renderEmulatorApp, renderJoinedApp } from '@tests/support/emulatorApp';
 import { pressButton } from '@tests/support/renderApp';
 
-/** The rules refuse an invalid command, so it is written with the emulator's owner token. */
-function writeCommandWithoutRules(classId, fields) {
+/** The emulator's owner token bypasses the rules. */
+function createOwnerFirestore() {
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, crypto.randomUUID());
   addCleanup(() => deleteApp(app));
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, TEST_PORTS.firestore, { mockUserToken: 'owner' });
-  return addDoc(collection(firestore, `classes/${classId}/commands`), {
+  return firestore;
+}
+
+function writeCommandWithoutRules(classId, fields) {
+  return addDoc(collection(createOwnerFirestore(), `classes/${classId}/commands`), {
     recipientId: 'all',
     issuedAt: serverTimestamp(),
     expiresAt: Timestamp.fromMillis(Date.now() + 600_000),
@@ -46,6 +52,18 @@ it('returns to the Join screen with a notice after a kick', async () => {
   expect(await screen.findByText('老師已將你移出課堂')).toBeOnTheScreen();
 });
 
+it('says that the name moved to another tablet when it was taken over while the app was closed', async () => {
+  const { view, device, classId, student } = await renderJoinedApp();
+  view.unmount();
+  await updateDoc(doc(createOwnerFirestore(), `classes/${classId}/memberships/${student.studentId}`), {
+    status: 'replaced',
+  });
+
+  await renderEmulatorApp({ device });
+
+  expect(await screen.findByText('你的名字已在另一台平板上加入課堂')).toBeOnTheScreen();
+});
+
 it('ends the membership on the server after leaving', async () => {
   const { getRoster } = await renderJoinedApp();
 
@@ -66,7 +84,7 @@ it.each([
   await teacher.startDemo();
 
   expect(await screen.findByRole('button', { name: '開始分享' })).toBeOnTheScreen();
-  expect(reportError.mock.calls).toMatchObject([['hub.listen', { name: 'ZodError' }]]);
+  expect(reportError.mock.calls).toMatchObject([['hub.parse', { name: 'ZodError' }]]);
 });
 
 it('ignores an expired command', async () => {

@@ -6,7 +6,7 @@ import { nameReservationSchema, type MembershipStatus } from '@protocol/document
 import { MAX_CLASS_SIZE, STUDENT_IDLE_TIMEOUT_MS } from '@protocol/limits';
 import { getCollectionPath } from '@protocol/paths';
 import { getNameError } from '@protocol/studentName';
-import { createRefusal, parseRequest } from './shared/callable';
+import { createMembershipEndedRefusal, createRefusal, parseRequest } from './shared/callable';
 import { findJoinableClass } from './shared/classLookup';
 import { getStudentId } from './shared/documentIds';
 import { getDocumentRef, tryCreateDocuments } from './shared/firestore';
@@ -33,9 +33,7 @@ export const joinClass = onCall(JOIN_OPTIONS, async (request): Promise<CallableO
     await enforceClassSizeLimit(classId, studentId);
     status = await addMember({ classId, studentId, name: name.trim() });
   }
-  if (status !== 'active') {
-    throw createRefusal('membership_ended', `The membership of studentId=${studentId} has status=${status}`);
-  }
+  if (status !== 'active') throw createMembershipEndedRefusal(studentId, status);
 
   await ensureAuthUser(studentId);
   const token = await getAuth().createCustomToken(studentId, { role: 'student', classId });

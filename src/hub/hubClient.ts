@@ -1,7 +1,17 @@
-import type { CallableInput, CallableOutput, RefusalReason } from '@protocol/callables';
-import { refusalReasonSchema } from '@protocol/callables';
+import {
+  refusalReasonSchema,
+  type CallableInput,
+  type CallableOutput,
+  type RefusalReason,
+} from '@protocol/callables';
 import type { Ack, AckStatus, CaptureMode, HubCommand } from '@protocol/commands';
-import type { LinkDocument, MembershipStatus, MessageDocument, TransferDocument } from '@protocol/documents';
+import {
+  membershipSchema,
+  type LinkDocument,
+  type MembershipStatus,
+  type MessageDocument,
+  type TransferDocument,
+} from '@protocol/documents';
 import type { ChunkDocument } from '@protocol/frames';
 import { z } from 'zod';
 import type { Unsubscribe } from '@/utils/subscriptions';
@@ -11,7 +21,8 @@ export type WithId<Document> = Document & { id: string };
 export interface PresenceChannel {
   /** Writes a heartbeat, reads it back and resolves with its server time. Stays pending while either stream stalls. */
   sendHeartbeat(): Promise<number>;
-  listenToHub(onHubSeen: (serverTime: number) => void): Unsubscribe;
+  /** Calls `onUnreachable` when the SDK has failed to reach the server. A stalled link calls neither function. */
+  listenToHub(onHubSeen: (serverTime: number) => void, onUnreachable: () => void): Unsubscribe;
   listenToMembership(onStatus: (status: MembershipStatus) => void): Unsubscribe;
 }
 
@@ -23,8 +34,8 @@ export interface CommandChannel {
 }
 
 export interface FrameChannel {
-  /** Writes `chunks` in one batch. The id of a chunk is its index in the grid. */
-  writeChunks(chunks: WithId<ChunkDocument>[]): Promise<void>;
+  /** Writes `chunks` and deletes `obsoleteChunkIds` in one batch. The id of a chunk is its index in the grid. */
+  writeChunks(chunks: WithId<ChunkDocument>[], obsoleteChunkIds?: string[]): Promise<void>;
   writeFrameStatus(status: { requestId: string; mode: CaptureMode }): Promise<void>;
   deleteFrame(): Promise<void>;
   listenToChunks(presenterId: string, onChunks: (chunks: WithId<ChunkDocument>[]) => void): Unsubscribe;
@@ -62,6 +73,8 @@ export interface ConnectionOptions {
   getServerTime(): number;
   /** Called when the rules deny a listener, a heartbeat or a frame write. */
   onPermissionDenied(): void;
+  /** Called when a listener ends with another error. The SDK does not restart it. */
+  onListenerFailed(): void;
 }
 
 export interface HubClient {
@@ -76,7 +89,14 @@ export interface HubClient {
   openConnection(options: ConnectionOptions): HubConnection;
 }
 
-const refusalSchema = z.object({ details: z.object({ reason: refusalReasonSchema }) });
+const refusalSchema = z.object({
+  details: z.object({ reason: refusalReasonSchema, status: membershipSchema.shape.status.optional() }),
+});
+
+/** The status that accompanies `membership_ended`. */
+export function getEndedMembershipStatus(error: unknown): MembershipStatus | undefined {
+  return refusalSchema.safeParse(error).data?.details.status;
+}
 
 /** Returns null for a connection or server failure. */
 export function getRefusalReason(error: unknown): RefusalReason | null {

@@ -8,6 +8,7 @@ export interface SnapshotListeners {
     reference: DocumentReference,
     schema: z.ZodType<Value>,
     onValue: (value: Value) => void,
+    onUnreachable?: () => void,
   ): Unsubscribe;
   /** An unchanged document keeps its object identity from one call of `onValues` to the next. */
   listenToQuery<Value>(
@@ -20,20 +21,25 @@ export interface SnapshotListeners {
 // Without metadata changes, no snapshot marks the moment at which the server confirms cached data.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-/**
- * The listeners deliver only data that the server has confirmed. A document that fails its schema is skipped
- * and passed to `onError`, as is an error that ends a listener.
- */
-export function createSnapshotListeners(onError: (error: unknown) => void): SnapshotListeners {
+interface ErrorHandlers {
+  /** The listener has ended. */
+  onError(error: unknown): void;
+  /** The document failed its schema and is skipped. */
+  onInvalidDocument(error: unknown): void;
+}
+
+/** The listeners deliver only data that the server has confirmed. */
+export function createSnapshotListeners({ onError, onInvalidDocument }: ErrorHandlers): SnapshotListeners {
   return {
-    listenToDocument: (reference, schema, onValue) =>
+    listenToDocument: (reference, schema, onValue, onUnreachable) =>
       onSnapshot(reference, LISTEN_OPTIONS, {
         error: onError,
         next(snapshot) {
-          if (snapshot.metadata.fromCache || !snapshot.exists()) return;
+          if (snapshot.metadata.fromCache) return onUnreachable?.();
+          if (!snapshot.exists()) return;
           const result = schema.safeParse(snapshot.data());
           if (result.success) onValue(result.data);
-          else onError(result.error);
+          else onInvalidDocument(result.error);
         },
       }),
 
@@ -47,7 +53,7 @@ export function createSnapshotListeners(onError: (error: unknown) => void): Snap
             if (type === 'removed' || doc.metadata.hasPendingWrites) continue;
             const result = schema.safeParse(doc.data());
             if (result.success) valuesById.set(doc.id, { ...result.data, id: doc.id });
-            else onError(result.error);
+            else onInvalidDocument(result.error);
           }
           if (!snapshot.metadata.fromCache)
             onValues(snapshot.docs.flatMap(({ id }) => valuesById.get(id) ?? []));

@@ -72,7 +72,8 @@ async function recordFrameWrites(eventNames) {
         isRequestLive: model.openRequestIds.includes(requestId),
         hasStudentConsent: model.acceptedRequestId === requestId,
         hasSystemConsent: device.screenCapture.isCapturing,
-        isBannerShown: capture.store.getState().status === 'capturing',
+        // CaptureBanner renders exactly when this is true; screens/screenSharing.test.tsx covers that step.
+        isInBannerState: capture.store.getState().status === 'capturing',
       });
     },
   });

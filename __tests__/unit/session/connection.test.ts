@@ -67,6 +67,28 @@ describe('without a network', () => {
     expect(retryTimes).toEqual([1_000, 3_000, 7_000, 15_000, 23_000, 31_000]);
   });
 
+  it('gives an attempt that has not failed 8 s before replacing it', async () => {
+    const { hub } = await startJoinedServices();
+    const reconnectingAt = Date.now() + TIME_TO_RECONNECTING_MS;
+
+    hub.connections[0].isStalled = true;
+    hub.server.setState({ areNewConnectionsStalled: true });
+    await advanceTime(TIME_TO_RECONNECTING_MS + 25_000);
+
+    const retryTimes = hub.connections.slice(1).map(({ openedAt }) => openedAt - reconnectingAt);
+    expect(retryTimes).toEqual([1_000, 9_000, 17_000, 25_000]);
+  });
+
+  it('keeps its connection on a foreground event after one missed heartbeat', async () => {
+    const { hub, device } = await startJoinedServices();
+    hub.cutNetwork();
+    await advanceTime(11_000);
+
+    device.setForeground(true);
+
+    expect(hub.connections[0].isClosed).toBe(false);
+  });
+
   it.each([21_001, 27_001, 300_000])('recovers within 10 s of an outage of %i ms', async (outageMs) => {
     const { hub, session } = await startJoinedServices();
     hub.cutNetwork();
@@ -135,6 +157,15 @@ describe('with a stopped hub', () => {
   });
 });
 
+it('replaces a connection whose listener failed', async () => {
+  const { hub } = await startJoinedServices();
+
+  hub.connections[0].failListener();
+  await advanceTime(8_000);
+
+  expect(hub.connections.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
 describe('on permission-denied', () => {
   it('signs in again as the same student while the membership is active', async () => {
     const { hub, session } = await startJoinedServices();
@@ -148,11 +179,12 @@ describe('on permission-denied', () => {
   });
 
   it.each([
-    { reason: 'membership_ended', expected: 'kicked' },
+    { reason: 'membership_ended', status: 'kicked', expected: 'kicked' },
+    { reason: 'membership_ended', status: 'replaced', expected: 'replaced' },
     { reason: 'invalid_code', expected: 'class_ended' },
-  ])('ends the session as $expected when joinClass answers $reason', async ({ reason, expected }) => {
+  ])('ends the session as $expected when joinClass answers $reason', async ({ reason, status, expected }) => {
     const { hub, session } = await startJoinedServices();
-    hub.client.joinClass.mockRejectedValue(createRefusal(reason));
+    hub.client.joinClass.mockRejectedValue(createRefusal(reason, status));
 
     hub.connections[0].denyPermission();
     await advanceTime();

@@ -55,6 +55,24 @@ it('leaves a timed-out join before joining under another name', async () => {
   ]);
 });
 
+it('joins although a pending leave gets no answer', async () => {
+  const { hub, join } = await startAfterTimedOutJoin();
+  hub.client.leaveClass.mockImplementation(createPendingPromise);
+
+  const joinResult = join.joinClass(TEST_CLASS, '小華');
+  await advanceTime(5_000);
+
+  expect(await joinResult).toBeNull();
+});
+
+it('starts a session with empty browsing data', async () => {
+  const { device, join } = await startTestServices();
+
+  await join.joinClass(TEST_CLASS, '小明');
+
+  expect(device.clearBrowsingData).toHaveBeenCalledTimes(1);
+});
+
 it('uses a new secret after membership_ended', async () => {
   const { hub, join } = await startTestServices();
   hub.client.joinClass.mockRejectedValueOnce(createRefusal('membership_ended'));

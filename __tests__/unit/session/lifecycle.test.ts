@@ -150,13 +150,43 @@ describe('identity confirmation', () => {
   it.each([
     { idleMs: 599_999, expected: false },
     { idleMs: 600_000, expected: true },
+    { idleMs: -600_000, expected: true },
   ])('is needed=$expected after $idleMs ms without a heartbeat', async ({ idleMs, expected }) => {
     const { session } = await restartAfter(idleMs);
 
     expect(session.store.getState().needsIdentityConfirmation).toBe(expected);
   });
 
-  it('is still needed after heartbeats resume and the app restarts', async () => {
+  it('opens no connection until it is given', async () => {
+    const { hub } = await restartAfter(600_000);
+
+    await advanceTime(60_000);
+
+    expect(hub.connections.filter(({ isClosed }) => !isClosed)).toEqual([]);
+  });
+
+  it('opens no connection after a sleep until it is given', async () => {
+    const { hub, device } = await startJoinedServices();
+
+    jest.setSystemTime(Date.now() + 600_000);
+    device.setForeground(true);
+    await advanceTime(60_000);
+
+    expect(hub.connections.filter(({ isClosed }) => !isClosed)).toEqual([]);
+  });
+
+  it('suspends the session when an outage of 10 minutes ends', async () => {
+    const { hub, session } = await startJoinedServices();
+    hub.cutNetwork();
+    await advanceTime(600_000);
+
+    hub.restoreNetwork();
+    await advanceTime(10_000);
+
+    expect(session.store.getState()).toMatchObject({ isSuspended: true, connection: null });
+  });
+
+  it('is still needed after another restart', async () => {
     const services = await restartAfter(600_000);
     await advanceTime(20_000);
 
@@ -165,12 +195,15 @@ describe('identity confirmation', () => {
     expect(session.store.getState().needsIdentityConfirmation).toBe(true);
   });
 
-  it('is not needed again once given', async () => {
+  it('connects once it is given', async () => {
     const { session } = await restartAfter(600_000);
 
     session.confirmIdentity();
     await advanceTime(20_000);
 
-    expect(session.store.getState().needsIdentityConfirmation).toBe(false);
+    expect(session.store.getState()).toMatchObject({
+      needsIdentityConfirmation: false,
+      connectionState: 'connected',
+    });
   });
 });

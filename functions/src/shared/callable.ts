@@ -1,6 +1,7 @@
 import { HttpsError, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { RefusalReason } from '@protocol/callables';
+import type { MembershipStatus } from '@protocol/documents';
 
 const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   invalid_request: 'invalid-argument',
@@ -19,6 +20,11 @@ export function createRefusal(
   code = ERROR_CODES[reason],
 ): HttpsError {
   return new HttpsError(code, message, { reason });
+}
+
+export function createMembershipEndedRefusal(studentId: string, status: MembershipStatus): HttpsError {
+  const message = `The membership of studentId=${studentId} has status=${status}`;
+  return new HttpsError(ERROR_CODES.membership_ended, message, { reason: 'membership_ended', status });
 }
 
 export function parseRequest<Data>(schema: z.ZodType<Data>, request: CallableRequest<unknown>): Data {

@@ -20,9 +20,13 @@ export function createChannelContext(
 ): ChannelContext {
   return {
     ...options,
-    ...createSnapshotListeners((error) => {
-      if (isPermissionDenied(error)) options.onPermissionDenied();
-      else reportError('hub.listen', error);
+    ...createSnapshotListeners({
+      onError(error) {
+        if (isPermissionDenied(error)) return options.onPermissionDenied();
+        reportError('hub.listen', error);
+        options.onListenerFailed();
+      },
+      onInvalidDocument: (error) => reportError('hub.parse', error),
     }),
     firestore,
     detectDenial(error) {

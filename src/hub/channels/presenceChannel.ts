@@ -17,8 +17,13 @@ export function createPresenceChannel(context: ChannelContext): PresenceChannel 
       const snapshot = await getDocFromServer(studentReference).catch(detectDenial);
       return studentSchema.parse(snapshot.data()).lastSeenAt;
     },
-    listenToHub: (onHubSeen) =>
-      listenToDocument(hubReference, hubPresenceSchema, ({ lastSeenAt }) => onHubSeen(lastSeenAt)),
+    listenToHub: (onHubSeen, onUnreachable) =>
+      listenToDocument(
+        hubReference,
+        hubPresenceSchema,
+        ({ lastSeenAt }) => onHubSeen(lastSeenAt),
+        onUnreachable,
+      ),
     listenToMembership: (onStatus) =>
       listenToDocument(membershipReference, membershipSchema, ({ status }) => onStatus(status)),
   };

@@ -1,5 +1,6 @@
+import type { MembershipStatus } from '@protocol/documents';
 import { HEARTBEAT_INTERVAL_MS } from '@protocol/limits';
-import { getRefusalReason, type HubConnection } from '@/hub/hubClient';
+import { getEndedMembershipStatus, getRefusalReason, type HubConnection } from '@/hub/hubClient';
 import { combineUnsubscribes, type Unsubscribe } from '@/utils/subscriptions';
 import type { ClassSession } from '../models';
 import type { ServiceContext } from '../serviceContext';
@@ -7,6 +8,7 @@ import type { RemovalReason } from './sessionStore';
 
 /** The hub writes once per interval. The other half allows for jitter. */
 const MAX_HUB_SILENCE_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
+const PROGRESS_TIMEOUT_MS = 8_000;
 
 type HeartbeatStatus = 'pending' | 'succeeded' | 'hub_silent' | 'failed';
 
@@ -15,8 +17,8 @@ export interface ConnectionAttempt {
   getHeartbeatStatus(): HeartbeatStatus;
   /** Does nothing while a heartbeat is pending. */
   sendHeartbeat(): void;
-  /** Whether a step of connecting completed since the previous call. */
-  consumeProgress(): boolean;
+  /** How much longer a pending heartbeat may go without progress. It is 0 when there is nothing to wait for. */
+  getRemainingTimeoutMs(): number;
   close(): void;
 }
 
@@ -26,7 +28,12 @@ interface ConnectionAttemptOptions {
   forceSignIn: boolean;
   onHeartbeatSucceeded(connection: HubConnection): void;
   onPermissionDenied(): void;
+  onListenerFailed(): void;
   onRemoved(reason: RemovalReason): void;
+}
+
+function toRemovalReason(status: MembershipStatus | undefined): RemovalReason {
+  return status === 'replaced' ? 'replaced' : 'kicked';
 }
 
 export function startConnectionAttempt(
@@ -39,14 +46,18 @@ export function startConnectionAttempt(
   let heartbeatStatus: HeartbeatStatus = 'pending';
   let heartbeatServerTime = 0;
   let hubServerTime = 0;
-  let hasProgress = false;
+  let timeoutAt = 0;
   let isClosed = false;
+
+  function extendTimeout(): void {
+    timeoutAt = performance.now() + PROGRESS_TIMEOUT_MS;
+  }
 
   async function restoreSignIn(): Promise<void> {
     if (!options.forceSignIn && (await hub.getSignedInStudentId()) === studentId) return;
     if (isClosed) return;
     const { token } = await hub.joinClass({ classId, joinCode, joinSecret, name: displayName });
-    hasProgress = true;
+    extendTimeout();
     if (!isClosed) await hub.signIn(token);
   }
 
@@ -58,15 +69,23 @@ export function startConnectionAttempt(
       onPermissionDenied() {
         if (!isClosed) options.onPermissionDenied();
       },
+      onListenerFailed() {
+        if (!isClosed) options.onListenerFailed();
+      },
     });
     removeListeners = combineUnsubscribes(
-      openedConnection.listenToHub((serverTime) => {
-        if (hubServerTime === 0) hasProgress = true;
-        hubServerTime = serverTime;
-        if (heartbeatStatus === 'hub_silent') evaluateHeartbeat(openedConnection);
-      }),
+      openedConnection.listenToHub(
+        (serverTime) => {
+          if (hubServerTime === 0) extendTimeout();
+          hubServerTime = serverTime;
+          if (heartbeatStatus === 'hub_silent') evaluateHeartbeat(openedConnection);
+        },
+        () => {
+          timeoutAt = 0;
+        },
+      ),
       openedConnection.listenToMembership((status) => {
-        if (status !== 'active') options.onRemoved(status === 'replaced' ? 'replaced' : 'kicked');
+        if (status !== 'active') options.onRemoved(toRemovalReason(status));
       }),
     );
     return openedConnection;
@@ -74,12 +93,12 @@ export function startConnectionAttempt(
 
   function evaluateHeartbeat(openedConnection: HubConnection): void {
     heartbeatStatus = heartbeatServerTime - hubServerTime <= MAX_HUB_SILENCE_MS ? 'succeeded' : 'hub_silent';
-    hasProgress = false;
     if (heartbeatStatus === 'succeeded') options.onHeartbeatSucceeded(openedConnection);
   }
 
   async function runHeartbeat(): Promise<void> {
     heartbeatStatus = 'pending';
+    extendTimeout();
     if (!connection) await restoreSignIn();
     if (isClosed) return;
     connection ??= openConnection();
@@ -91,7 +110,7 @@ export function startConnectionAttempt(
     if (isClosed) return;
     heartbeatStatus = 'failed';
     const reason = getRefusalReason(error);
-    if (reason === 'membership_ended') options.onRemoved('kicked');
+    if (reason === 'membership_ended') options.onRemoved(toRemovalReason(getEndedMembershipStatus(error)));
     // joinClass checks the code only when it finds no membership, so the class has been deleted.
     else if (reason === 'invalid_code') options.onRemoved('class_ended');
     else reportError('session.heartbeat', error);
@@ -104,16 +123,12 @@ export function startConnectionAttempt(
     sendHeartbeat() {
       if (heartbeatStatus !== 'pending') runHeartbeat().catch(handleFailure);
     },
-    consumeProgress() {
-      const hadProgress = hasProgress;
-      hasProgress = false;
-      return hadProgress;
-    },
+    getRemainingTimeoutMs: () =>
+      heartbeatStatus === 'pending' ? Math.max(0, timeoutAt - performance.now()) : 0,
     close() {
       if (isClosed) return;
       isClosed = true;
       heartbeatStatus = 'failed';
-      hasProgress = false;
       removeListeners?.();
       connection?.close();
     },

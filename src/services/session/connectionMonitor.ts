@@ -39,6 +39,7 @@ export function startConnectionMonitor(
       forceSignIn,
       onHeartbeatSucceeded: handleHeartbeatSucceeded,
       onPermissionDenied: handlePermissionDenied,
+      onListenerFailed: handleListenerFailed,
       onRemoved,
     });
   }
@@ -78,15 +79,18 @@ export function startConnectionMonitor(
     scheduleRetry(0);
   }
 
-  function scheduleRetry(retryCount: number): void {
+  function scheduleRetry(retryCount: number, delayMs = getReconnectDelayMs(retryCount)): void {
     scheduleNext(() => {
+      // On a slow link an attempt takes longer than the first delays, and must not be interrupted.
+      const remainingTimeoutMs = attempt.getRemainingTimeoutMs();
+      if (remainingTimeoutMs > 0) return scheduleRetry(retryCount, remainingTimeoutMs);
       scheduleRetry(retryCount + 1);
       retryConnection();
-    }, getReconnectDelayMs(retryCount));
+    }, delayMs);
   }
 
   function retryConnection(): void {
-    if (attempt.getHeartbeatStatus() === 'hub_silent' || attempt.consumeProgress()) attempt.sendHeartbeat();
+    if (attempt.getHeartbeatStatus() === 'hub_silent') attempt.sendHeartbeat();
     else resetConnection();
   }
 
@@ -108,12 +112,21 @@ export function startConnectionMonitor(
     if (isFirstDenial) resetConnection();
   }
 
+  /** The cause is on the server, such as a quota, so the retry takes the longest delay. */
+  function handleListenerFailed(): void {
+    closeAttempt();
+    startRetrying();
+    scheduleRetry(0, MAX_RECONNECT_DELAY_MS);
+  }
+
   /** Timers stop in the background, so the elapsed time decides whether heartbeats were missed. */
   function checkConnection(): void {
-    const { lastHeartbeatAt } = sessionStore.getState();
-    const silenceMs = lastHeartbeatAt === null ? 0 : Date.now() - lastHeartbeatAt;
+    const { lastHeartbeatAt, isSuspended } = sessionStore.getState();
+    // An earlier listener of the same event can have stopped this monitor.
+    if (isSuspended) return;
+    const silenceMs = lastHeartbeatAt === null ? 0 : Math.abs(Date.now() - lastHeartbeatAt);
     if (silenceMs > MAX_MISSED_HEARTBEAT_COUNT * HEARTBEAT_INTERVAL_MS) startRetrying();
-    if (isRetrying || missedHeartbeatCount > 0) retryConnection();
+    if (isRetrying) retryConnection();
   }
 
   scheduleNext(runHeartbeatInterval, HEARTBEAT_INTERVAL_MS);

@@ -19,8 +19,15 @@ export function startIdentityCheck(
   let lastSeenAt = initialLastSeenAt;
 
   function checkIdleTime(): void {
-    const isIdle = Date.now() - lastSeenAt.getTime() >= STUDENT_IDLE_TIMEOUT_MS;
+    // A tablet with an empty battery can restart with its clock in the past.
+    const isIdle = Math.abs(Date.now() - lastSeenAt.getTime()) >= STUDENT_IDLE_TIMEOUT_MS;
     if (isIdle) sessionStore.setState({ needsIdentityConfirmation: true });
+  }
+
+  function suspendIfIdle(): void {
+    checkIdleTime();
+    if (!sessionStore.getState().needsIdentityConfirmation) return;
+    sessionStore.setState({ isSuspended: true, connection: null, connectionState: 'connecting' });
   }
 
   function saveLastSeenAt(): void {
@@ -31,22 +38,23 @@ export function startIdentityCheck(
   }
 
   function handleHeartbeat(): void {
-    checkIdleTime();
+    suspendIfIdle();
     // lastSeenAt stays old until the student confirms, so a restart asks again.
     if (!sessionStore.getState().needsIdentityConfirmation) saveLastSeenAt();
   }
 
-  checkIdleTime();
+  suspendIfIdle();
+  // During an outage the session is not suspended, so that it still notices when the class is back.
   const timer = setInterval(checkIdleTime, HEARTBEAT_INTERVAL_MS);
 
   return {
     confirmIdentity() {
       saveLastSeenAt();
-      sessionStore.setState({ needsIdentityConfirmation: false });
+      sessionStore.setState({ needsIdentityConfirmation: false, isSuspended: false, lastHeartbeatAt: null });
     },
     stop: combineUnsubscribes(
       () => clearInterval(timer),
-      device.addForegroundListener(checkIdleTime),
+      device.addForegroundListener(suspendIfIdle),
       runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, handleHeartbeat),
     ),
   };

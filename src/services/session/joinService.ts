@@ -54,12 +54,12 @@ export function createJoinService(
 
   /** Resolves with the student id, after signing in. */
   async function requestMembership(request: CallableInput<'joinClass'>): Promise<string> {
+    // A pending leave can still hold the name that the student is asking for.
+    await withTimeout(credentials.sendPendingLeaves, HUB_RESPONSE_TIMEOUT_MS).catch((error) =>
+      reportError('join.sendPendingLeaves', error),
+    );
     try {
-      const { token, studentId } = await withTimeout(async () => {
-        // A pending leave can still hold the name that the student is asking for.
-        await credentials.sendPendingLeaves();
-        return hub.joinClass(request);
-      }, HUB_RESPONSE_TIMEOUT_MS);
+      const { token, studentId } = await withTimeout(() => hub.joinClass(request), HUB_RESPONSE_TIMEOUT_MS);
       await withTimeout(() => hub.signIn(token), SIGN_IN_TIMEOUT_MS);
       return studentId;
     } catch (error) {

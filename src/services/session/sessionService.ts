@@ -1,4 +1,5 @@
 import { CURRENT_RECORD_ID } from '@/database/database';
+import { combineUnsubscribes, runStoreEffect, type Unsubscribe } from '@/utils/subscriptions';
 import type { ClassSession } from '../models';
 import type { ServiceContext } from '../serviceContext';
 import { startConnectionMonitor, type ConnectionMonitor } from './connectionMonitor';
@@ -26,33 +27,43 @@ export async function startSessionService(
   recentClasses: RecentClasses,
 ): Promise<SessionService> {
   const { sessionStore: store, database, device, hub, reportError } = context;
-  let running: { monitor: ConnectionMonitor; identityCheck: IdentityCheck } | null = null;
+  let monitor: ConnectionMonitor | null = null;
+  let running: { identityCheck: IdentityCheck; stopMonitoring: Unsubscribe } | null = null;
+
+  function monitorConnection(session: ClassSession): Unsubscribe {
+    monitor = startConnectionMonitor(context, session, endSession);
+    return combineUnsubscribes(monitor.stop, () => (monitor = null));
+  }
 
   function runSession(session: ClassSession, lastSeenAt: string): void {
     store.setState({ ...store.getInitialState(), session });
     running = {
       identityCheck: startIdentityCheck(context, session, new Date(lastSeenAt)),
-      monitor: startConnectionMonitor(context, session, endSession),
+      stopMonitoring: runStoreEffect(
+        store,
+        (state) => (state.isSuspended ? null : session),
+        monitorConnection,
+      ),
     };
   }
 
   function stopRunning(): void {
     running?.identityCheck.stop();
-    running?.monitor.stop();
+    running?.stopMonitoring();
     running = null;
   }
 
-  function clearSignIns(): void {
-    hub.signOut().catch((error) => reportError('session.signOut', error));
+  function clearBrowsingData(): void {
     device.clearBrowsingData().catch((error) => reportError('session.clearBrowsingData', error));
   }
 
   function endSession(removalReason: RemovalReason | null): void {
     const { session } = store.getState();
     if (!session) return;
-    store.setState({ ...store.getInitialState(), removalReason });
     stopRunning();
-    clearSignIns();
+    store.setState({ ...store.getInitialState(), removalReason });
+    hub.signOut().catch((error) => reportError('session.signOut', error));
+    clearBrowsingData();
     if (removalReason === null) {
       credentials
         .queueLeave(session)
@@ -65,13 +76,14 @@ export async function startSessionService(
 
   const saved = await database.session.readRecord(CURRENT_RECORD_ID);
   if (saved) runSession(saved.session, saved.lastSeenAt);
-  // The app may have been killed while the previous session was ending.
-  else clearSignIns();
+
   void credentials.sendPendingLeaves();
 
   return {
     store,
     async startSession(session) {
+      // A page that was open when the previous session ended can have written its cookies again.
+      clearBrowsingData();
       await database.session.writeRecord(CURRENT_RECORD_ID, { session, lastSeenAt: session.joinedAt });
       runSession(session, session.joinedAt);
     },
@@ -79,7 +91,7 @@ export async function startSessionService(
     handleRemoval: endSession,
     dismissRemovalNotice: () => store.setState({ removalReason: null }),
     confirmIdentity: () => running?.identityCheck.confirmIdentity(),
-    resetConnection: () => running?.monitor.resetConnection(),
+    resetConnection: () => monitor?.resetConnection(),
     dispose: stopRunning,
   };
 }

@@ -16,6 +16,8 @@ export interface SessionState {
   /** Device time of the latest successful heartbeat since launch. */
   lastHeartbeatAt: number | null;
   needsIdentityConfirmation: boolean;
+  /** No heartbeat is sent until the identity is confirmed, so that an unattended tablet does not hold the name. */
+  isSuspended: boolean;
   removalReason: RemovalReason | null;
 }
 
@@ -28,6 +30,7 @@ export function createSessionStore(): SessionStore {
     connection: null,
     lastHeartbeatAt: null,
     needsIdentityConfirmation: false,
+    isSuspended: false,
     removalReason: null,
   }));
 }
