@@ -9,7 +9,7 @@ export const SAMPLE_CLASS_NAME = '七年甲班 數學';
 export interface TestClass extends TeacherClass {
   qrText: string;
   teacher: TeacherClient;
-  /** For writes that `teacher` has no method for, such as a malformed command. */
+  /** For writes that `teacher` has no method for. */
   session: TeacherSession;
   /** Opens this class in the hub page. */
   hubUrl: string;

@@ -38,6 +38,17 @@ function createFirebaseConfig({ listenHost, ports, outputDirectory }: BackendOpt
   };
 }
 
+/** The Firebase CLI downloads a message of the day unless its settings hold a recent one. Returns XDG_CONFIG_HOME. */
+function writeCliSettings(outputDirectory: string): string {
+  const settingsDirectory = path.resolve(outputDirectory, 'configstore');
+  mkdirSync(settingsDirectory, { recursive: true });
+  writeFileSync(
+    path.join(settingsDirectory, 'firebase-tools.json'),
+    JSON.stringify({ motd: { fetched: Date.now() } }),
+  );
+  return path.dirname(settingsDirectory);
+}
+
 /** Writes the emulator config, and returns the processes that stand in for a Firebase project. */
 export function prepareBackendServers(options: BackendOptions): ServerProcess[] {
   const { listenHost, ports, outputDirectory } = options;
@@ -53,6 +64,7 @@ export function prepareBackendServers(options: BackendOptions): ServerProcess[] 
       name: 'emulators',
       command: `npm run build:functions && firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only auth,firestore,functions`,
       cwd: outputDirectory,
+      env: { XDG_CONFIG_HOME: writeCliSettings(outputDirectory) },
       // The CLI blocks on `npm show firebase-functions` whenever it loads the functions.
       env: { npm_config_offline: 'true' },
       ports: [ports.auth, ports.firestore, ports.functions],
