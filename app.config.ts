@@ -26,6 +26,8 @@ const config: ExpoConfig = {
       CFBundleName: APP_NAME,
       CFBundleDevelopmentRegion: 'zh-Hant-TW',
       CFBundleLocalizations: ['zh-Hant-TW'],
+      // Without it, iOS terminates the app when Save Image is chosen in the share sheet or a web page.
+      NSPhotoLibraryAddUsageDescription: '你選擇儲存圖片時，同窗才會把那張圖片存到「照片」。',
     },
   },
   android: {

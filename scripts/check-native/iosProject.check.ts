@@ -25,11 +25,16 @@ void describe('generated iOS project', () => {
       'NSCameraUsageDescription',
       // expo-dev-client adds this key, and a build phase that deletes it from release builds.
       'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSScreenCaptureUsageDescription',
     ]);
   });
 
-  for (const key of ['NSCameraUsageDescription', 'NSScreenCaptureUsageDescription']) {
+  for (const key of [
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSScreenCaptureUsageDescription',
+  ]) {
     void it(`has ${key} in Chinese`, () => {
       assert.match(String(infoPlist[key]), /^\p{Script=Han}/u);
     });
