@@ -32,23 +32,26 @@ export function JoinScreen(): ReactNode {
     ? [styles.scannerPane, { minHeight: height - insets.top - insets.bottom - PAGE_CHROME_HEIGHT }]
     : { minHeight: isTablet ? 520 : 340 };
 
+  const removalNotice = removalReason && (
+    <Notice
+      icon="information-circle"
+      title={t(`join.removal.${removalReason}`)}
+      body={t('join.removal.body')}
+      onDismiss={session.dismissRemovalNotice}
+    />
+  );
+
   return (
     <ScreenFrame>
       <ScrollingPageColumn>
         <BrandHeader />
-        {removalReason && (
-          <Notice
-            icon="information-circle"
-            title={t(`join.removal.${removalReason}`)}
-            body={t('join.removal.body')}
-            onDismiss={session.dismissRemovalNotice}
-          />
-        )}
+        {!hasTwoPanes && removalNotice}
         <View style={hasTwoPanes ? styles.twoPanes : styles.stack}>
           <View style={scannerStyle}>
             <ScannerPane />
           </View>
           <View style={[styles.stack, hasTwoPanes && styles.detailsPane]}>
+            {hasTwoPanes && removalNotice}
             {isTablet && (
               <View style={styles.introduction}>
                 <AppText role="heading" bold size="display">

@@ -24,7 +24,7 @@ function WatchScreen({ presenterName }: { presenterName: string }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { notes, session } = useServices();
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isTablet } = useWindowLayout();
   const [draft, setDraft] = useState<NoteDraft | null>(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -52,7 +52,7 @@ function WatchScreen({ presenterName }: { presenterName: string }): ReactNode {
         />
         {draft && (
           // The panel is inside the safe area, so its own provider gives the toolbar no second inset.
-          <SafeAreaProvider style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
+          <SafeAreaProvider style={isLandscape ? styles.sidePanel : { flex: isTablet ? 1 : 1.5 }}>
             <NoteEditor
               draft={draft}
               closeIcon="close"
@@ -70,5 +70,4 @@ const useStyles = createThemedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.stage },
   landscape: { flexDirection: 'row' },
   sidePanel: { flex: 1, maxWidth: 420 },
-  bottomPanel: { flex: 1.5 },
 }));

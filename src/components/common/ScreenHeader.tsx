@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -18,13 +19,14 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, width, children }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasLargeText } = useWindowLayout();
   return (
     <PageColumn width={width} style={styles.header}>
       <View style={styles.backButton}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       </View>
       <View style={styles.titles}>
-        <AppText role="heading" bold size="title" numberOfLines={1}>
+        <AppText role="heading" bold size={hasLargeText ? 'heading' : 'title'} numberOfLines={1}>
           {title}
         </AppText>
         {subtitle && (

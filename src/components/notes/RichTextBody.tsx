@@ -89,6 +89,6 @@ export function RichTextBody({ bodyHtml, footer, onChange }: RichTextBodyProps):
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
+  body: { flex: 1, overflow: 'hidden' },
   placeholder: { position: 'absolute', top: 10, left: SPACING.lg, pointerEvents: 'none' },
 });
