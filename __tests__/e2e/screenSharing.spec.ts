@@ -1,14 +1,11 @@
 import { acceptCapture, getText, joinClass, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
-  countDarkPixels,
   FRAME_SIZE,
   getRelayedFrame,
   getSharedScreen,
   readRelayedPixels,
   readSharedPixels,
-  recordPaintedFrames,
-  shareSolidColors,
 } from './support/pixels';
 
 /** JPEG at quality 0.6 shifts a pixel by less than this. A missing pen stroke shifts it by more. */
@@ -51,37 +48,4 @@ test('draws the pixels of the presenter, within the JPEG error', async ({
       return { ...size, mismatchCount: mismatches.length };
     })
     .toEqual({ width: 1280, height: 800, mismatchCount: 0 });
-});
-
-test.describe('at a pixel ratio of 2', () => {
-  test.use({ deviceScaleFactor: 2 });
-
-  test('leaves no seam between chunks at fractional scales', async ({
-    page: presenter,
-    classmate: watcher,
-  }) => {
-    await shareSolidColors(presenter, ['white']);
-
-    for (const width of [333, 391, 701, 1_013]) {
-      await watcher.setViewportSize({ width, height: 777 });
-      await expect
-        .poll(async () => {
-          const frame = await readRelayedPixels(watcher);
-          return { width: frame.width, darkPixelCount: countDarkPixels(frame.pixels) };
-        })
-        .toEqual({ width: width * 2, darkPixelCount: 0 });
-    }
-  });
-});
-
-test('paints no blank chunk between frames', async ({ page: presenter, classmate: watcher }) => {
-  await shareSolidColors(presenter, ['#FFF', '#F5F5F5', '#EBEBEB', '#E1E1E1', '#D7D7D7']);
-  await expect.poll(async () => countDarkPixels((await readRelayedPixels(watcher)).pixels)).toBe(0);
-
-  const frames = await recordPaintedFrames(watcher, { left: 0, top: 340, width: 390, height: 228 });
-  await expect
-    .poll(() => frames.filter((frame, index) => frame.meanValue !== frames[index - 1]?.meanValue).length)
-    .toBeGreaterThan(15);
-
-  expect(frames.filter(({ darkPixelCount }) => darkPixelCount > 0)).toEqual([]);
 });

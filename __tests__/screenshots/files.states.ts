@@ -7,8 +7,9 @@ import { failDownloads, stallDownloads } from './support/routes';
 
 test('incoming files', async ({ page, previewUrl, testClass: { qrText, teacher }, captureState }) => {
   await seedRecords(page, 'files', createSampleFiles());
-  await joinClass(page, qrText, '小明', previewUrl);
+  // Before the join, because a second heartbeat would retry the failed download.
   await suspendTimeouts(page);
+  await joinClass(page, qrText, '小明', previewUrl);
   await teacher.sendFile(createOutgoingFile('一元一次方程式 學習單.pdf'));
   await captureState('incoming-done', '已存到書包');
 
@@ -77,7 +78,8 @@ test('stored files', async ({ page, previewUrl, captureState }) => {
   await captureState('files-delete-confirmation', '刪除後就找不回來了。');
   await pressButton(page, '取消');
 
-  await pressButton(page, /^實驗紀錄表/);
+  await pressButton(page, '「實驗紀錄表.docx」的更多選項');
+  await pressButton(page, '開啟');
   await captureState('files-cannot-open', '這個檔案打不開');
   await pressButton(page, '知道了');
 

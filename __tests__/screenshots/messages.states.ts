@@ -29,6 +29,8 @@ test('a thread', async ({ page, testClass, captureState }) => {
   await captureState('messages-too-long', '510 / 500', KEYBOARD_VIEWPORTS);
 
   await getField(page, '傳訊息給老師').fill('可以幫我看看嗎');
+  // Ends the rate limit interval of the first message.
+  await page.clock.runFor('00:02');
   await page.context().setOffline(true);
   await pressButton(page, '我做完了');
   await cutNetwork(page);

@@ -19,6 +19,13 @@ for (const { stateName, storage, expectedText } of [
   });
 }
 
+test('an unreadable note', async ({ page, previewUrl, captureState }) => {
+  await seedRecords(page, 'notes', [...createSampleNotes(), { id: 'incomplete' }]);
+  await page.goto(previewUrl);
+  await pressButton(page, '書包');
+  await captureState('notes-unreadable-record', '有 1 個項目讀不出來');
+});
+
 test('empty schoolbag', async ({ page, previewUrl, captureState }) => {
   await page.goto(previewUrl);
   await pressButton(page, '書包');

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, Appearance, Dimensions } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { previewOptions } from './previewOptions';
 
 /** Icons, and the text that sets `allowFontScaling={false}`, which react-native-web omits from the DOM. */
@@ -28,6 +29,8 @@ function moveFocusInto(element: HTMLElement): void {
 export function emulateNativeBehavior(): void {
   // A multiline TextInput grows with its text.
   addStyleSheet(`textarea { field-sizing: content } [role='dialog'] { outline: none }`);
+  // Detaches the inactive tab.
+  enableScreens();
   emulateFontScale(previewOptions.fontScale);
   // Chromium drops the change event of a MediaQueryList that is read before the event, so each read gets its own.
   Appearance.getColorScheme = () => (matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light');

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { mean } from 'es-toolkit';
 import sharp from 'sharp';
 
 export const FRAME_SIZE = { width: 1280, height: 800 };
@@ -46,7 +45,7 @@ export async function shareSolidColors(presenter: Page, colors: string[]) {
 }
 
 export function countDarkPixels(pixels: Buffer) {
-  return pixels.filter((value) => value < 200).length;
+  return pixels.reduce((count, value) => count + Number(value < 200), 0);
 }
 
 /** Returns an array that receives the brightness of `region` in each frame that Chromium paints from now on. */
@@ -57,7 +56,10 @@ export async function recordPaintedFrames(page: Page, region: sharp.Region) {
     // The acknowledgement is rejected once the page has closed.
     await Promise.allSettled([session.send('Page.screencastFrameAck', { sessionId })]);
     const pixels = await sharp(Buffer.from(data, 'base64')).extract(region).grayscale().raw().toBuffer();
-    frames.push({ meanValue: Math.round(mean([...pixels])), darkPixelCount: countDarkPixels(pixels) });
+    frames.push({
+      meanValue: Math.round(pixels.reduce((total, value) => total + value) / pixels.length),
+      darkPixelCount: countDarkPixels(pixels),
+    });
   });
   await session.send('Page.startScreencast', { format: 'png' });
   return frames;

@@ -36,7 +36,7 @@ export function createSampleNotes(classId?: string) {
 }
 
 /** The record of a file from an earlier lesson. Its content is not stored. */
-export function createFileRecord(fileName: string, sizeBytes: number, ageDays: number) {
+function createFileRecord(fileName: string, sizeBytes: number, ageDays: number) {
   const id = crypto.randomUUID();
   return {
     id,
@@ -51,6 +51,7 @@ export function createFileRecord(fileName: string, sizeBytes: number, ageDays: n
     status: 'done',
     failureReason: null,
     isOpened: true,
+    offeredAt: getPastTime(ageDays),
     receivedAt: getPastTime(ageDays),
   };
 }

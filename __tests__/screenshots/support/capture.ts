@@ -44,15 +44,18 @@ async function waitForLayout(page: Page) {
   });
 }
 
-/** Holds a transient state: until the next page load, a new timeout of 1 s or more never fires. */
-export async function suspendTimeouts(page: Page) {
-  await page.evaluate(() => {
-    const { setTimeout } = window;
-    Object.assign(window, {
-      setTimeout: (callback, delayMs, ...args) =>
-        delayMs >= 1_000 ? 0 : setTimeout(callback, delayMs, ...args),
-    });
+function dropLongTimeouts() {
+  const { setTimeout } = window;
+  Object.assign(window, {
+    setTimeout: (callback, delayMs, ...args) =>
+      delayMs >= 1_000 ? 0 : setTimeout(callback, delayMs, ...args),
   });
+}
+
+/** Holds transient states: from now on, a new timeout of 1 s or more never fires. */
+export async function suspendTimeouts(page: Page) {
+  await page.addInitScript(dropLongTimeouts);
+  await page.evaluate(dropLongTimeouts);
 }
 
 export const test = base.extend<Fixtures>({
