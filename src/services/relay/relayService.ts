@@ -8,8 +8,8 @@ import type { RelayCommand } from '../commands/hubRequests';
 import type { ServiceContext } from '../serviceContext';
 import { selectConnection } from '../session/sessionStore';
 import { assembleFrame } from './assembleFrame';
+import { createBacklogMonitor } from './backlogMonitor';
 import { createFrameBuffer, type FrameBuffer } from './frameBuffer';
-import { createLagDetector } from './lagDetector';
 
 const PAUSE_TIMEOUT_MS = 6_000;
 const EXIT_TIMEOUT_MS = 15_000;
@@ -74,15 +74,20 @@ export function startRelayService(
   }
 
   function listenToPresenter(connection: HubConnection, { presenterId, requestId }: Relay): Unsubscribe {
-    const lagDetector = createLagDetector();
+    // Firestore queues every version for a slow listener, and only a new connection discards that queue.
+    const backlogMonitor = createBacklogMonitor({
+      probeConnection: connection.sendHeartbeat,
+      onBacklog: resetConnection,
+    });
     return combineUnsubscribes(
+      backlogMonitor.stop,
       connection.listenToFrameStatus(presenterId, (status) => {
         if (status.requestId !== requestId) return;
         markStreamAlive();
-        // Firestore queues every version for a slow listener, and only a new connection discards that queue.
-        if (lagDetector.isLagging(status.updatedAt)) resetConnection();
+        backlogMonitor.recordStatus(status.updatedAt);
       }),
       connection.listenToChunks(presenterId, (chunks) => {
+        backlogMonitor.recordChunks();
         const frame = assembleFrame(chunks, requestId);
         if (frame) frameBuffer.submitFrame(frame);
       }),
