@@ -12,8 +12,8 @@ function createWindowWithPendingWrites(byteCounts) {
 it.each([
   [[1, 1], true],
   [[1, 1, 1], false],
-  [[32_767], true],
-  [[16_384, 16_384], false],
+  [[65_535], true],
+  [[32_768, 32_768], false],
 ])('with pending writes of %j bytes, isOpen() is %s', (byteCounts, expected) => {
   expect(createWindowWithPendingWrites(byteCounts).isOpen()).toBe(expected);
 });

@@ -25,11 +25,12 @@ export function createFrameChannel(context: ChannelContext): FrameChannel {
   }
 
   return {
-    async writeChunks(chunks) {
+    async writeChunks(chunks, obsoleteChunkIds = []) {
       const batch = writeBatch(firestore);
       for (const { id, ...chunk } of chunks) {
         batch.set(doc(chunksReference, id), { ...chunk, expiresAt: getExpiresAt() });
       }
+      for (const id of obsoleteChunkIds) batch.delete(doc(chunksReference, id));
       await batch.commit().catch(detectDenial);
     },
     async writeFrameStatus({ requestId, mode }) {

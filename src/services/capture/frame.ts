@@ -28,3 +28,8 @@ export function getChangedChunks(previousFrame: Frame | null, frame: Frame): Fra
   const previousJpegs = new Map(previousFrame.chunks.map(({ id, jpegBase64 }) => [id, jpegBase64]));
   return frame.chunks.filter(({ id, jpegBase64 }) => previousJpegs.get(id) !== jpegBase64);
 }
+
+/** The chunks that a smaller grid leaves behind. Every new listener would download them. */
+export function getObsoleteChunkIds(previousFrame: Frame | null, frame: Frame): string[] {
+  return previousFrame?.chunks.slice(frame.chunks.length).map(({ id }) => id) ?? [];
+}

@@ -5,13 +5,11 @@ import type { ReportError } from '@/utils/errorReporter';
 import { startRepeatingTask } from '@/utils/repeatingTask';
 import { combineUnsubscribes, type Unsubscribe } from '@/utils/subscriptions';
 import { createBitrateLimiter } from './bitrateLimiter';
-import { getByteCount, getChangedChunks, type Frame } from './frame';
+import { getByteCount, getChangedChunks, getObsoleteChunkIds, type Frame } from './frame';
 import { FRAME_SETTINGS, FRAME_STATUS_INTERVAL_MS } from './frameSettings';
 import { createFrameSource } from './frameSource';
 import { createWriteWindow } from './writeWindow';
 
-/** A watcher measures its lag on the status document, which waits behind every chunk written before it. */
-const MAX_BYTES_BETWEEN_STATUSES = 128 * 1024;
 /** Native capture ends after 20 s without a pull, so a closed write window must not suspend pulls for longer. */
 const MAX_PULL_INTERVAL_MS = 5_000;
 
@@ -33,32 +31,21 @@ export function startFrameSender(options: FrameSenderOptions): Unsubscribe {
   let sentFrame: Frame | null = null;
   let sequenceNumber = 0;
   let pulledAt = performance.now();
-  let bytesSinceStatus = 0;
-
-  function writeStatus(): Promise<void> {
-    bytesSinceStatus = 0;
-    return channel.writeFrameStatus(request);
-  }
-
-  function reportStatusError(error: unknown): void {
-    reportError('capture.writeFrameStatus', error);
-  }
 
   function writeFrame(frame: Frame): void {
     const changedChunks = getChangedChunks(sentFrame, frame);
     const byteCount = getByteCount(changedChunks);
     if (changedChunks.length === 0 || !bitrateLimiter.tryConsume(byteCount)) return;
-    sentFrame = frame;
     sequenceNumber += 1;
     const frameFields = { ...request, sequenceNumber, frameWidth: frame.width, frameHeight: frame.height };
-    const write = channel.writeChunks(changedChunks.map((chunk) => ({ ...chunk, ...frameFields })));
+    const documents = changedChunks.map((chunk) => ({ ...chunk, ...frameFields }));
+    const write = channel.writeChunks(documents, getObsoleteChunkIds(sentFrame, frame));
+    sentFrame = frame;
     writeWindow.trackWrite(byteCount, write).catch((error) => {
       // The server now lacks these chunks, so the next write is a whole frame.
       sentFrame = null;
       reportError('capture.writeChunks', error);
     });
-    bytesSinceStatus += byteCount;
-    if (bytesSinceStatus >= MAX_BYTES_BETWEEN_STATUSES) writeStatus().catch(reportStatusError);
   }
 
   async function sendNextFrame(signal: AbortSignal): Promise<void> {
@@ -71,9 +58,9 @@ export function startFrameSender(options: FrameSenderOptions): Unsubscribe {
   return combineUnsubscribes(
     startRepeatingTask({ task: sendNextFrame, intervalMs: 1_000 / framesPerSecond, onError: onCaptureError }),
     startRepeatingTask({
-      task: writeStatus,
+      task: () => channel.writeFrameStatus(request),
       intervalMs: FRAME_STATUS_INTERVAL_MS,
-      onError: reportStatusError,
+      onError: (error) => reportError('capture.writeFrameStatus', error),
     }),
   );
 }

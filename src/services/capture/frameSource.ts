@@ -6,7 +6,7 @@ import { JPEG_QUALITY, MOTION_MAX_DIMENSION } from './frameSettings';
 import { createMotionDetector, type FrameChange } from './motionDetector';
 
 export interface FrameSource {
-  /** Resolves with the current screen, at a lower resolution during motion, or null before the first image. */
+  /** Resolves with the current screen, at a lower resolution during motion, or null when there is none to send. */
   pullFrame(): Promise<Frame | null>;
 }
 
@@ -51,7 +51,8 @@ export function createFrameSource(screenCapture: ScreenCapture, fullMaxDimension
       motionDetector.recordChange(measureChange(previousFrame, latestFrame));
     }
     // A frame of the outgoing resolution would use up the bytes that the first one of the new resolution needs.
-    return motionDetector.isInMotion() === wasInMotion ? latestFrame : pullFrame();
+    if (motionDetector.isInMotion() !== wasInMotion) return pullFrame();
+    return motionDetector.isSettling() ? null : latestFrame;
   }
 
   return { pullFrame };

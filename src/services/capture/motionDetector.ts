@@ -22,6 +22,8 @@ export interface FrameChange {
  */
 export interface MotionDetector {
   isInMotion(): boolean;
+  /** Whether the motion has stopped, and SETTLE_DELAY_MS has yet to elapse. */
+  isSettling(): boolean;
   recordChange(change: FrameChange): void;
 }
 
@@ -29,6 +31,21 @@ interface Motion {
   minAreaRatio: number;
   gapFrameCount: number;
   lastSeenAt: number;
+}
+
+function hasStopped({ gapFrameCount }: Motion): boolean {
+  return gapFrameCount >= MAX_GAP_FRAME_COUNT;
+}
+
+/** Returns null when the motion has ended. */
+function continueMotion(motion: Motion, { areaRatio }: FrameChange): Motion | null {
+  const now = performance.now();
+  if (areaRatio >= motion.minAreaRatio) {
+    const lastSeenAt = hasStopped(motion) ? motion.lastSeenAt : now;
+    return { ...motion, gapFrameCount: 0, lastSeenAt };
+  }
+  if (now - motion.lastSeenAt >= SETTLE_DELAY_MS) return null;
+  return { ...motion, gapFrameCount: motion.gapFrameCount + 1 };
 }
 
 export function createMotionDetector(): MotionDetector {
@@ -49,19 +66,9 @@ export function createMotionDetector(): MotionDetector {
 
   return {
     isInMotion: () => motion !== null,
+    isSettling: () => motion !== null && hasStopped(motion),
     recordChange(change) {
       motion = motion ? continueMotion(motion, change) : detectStart(change);
     },
   };
-}
-
-/** Returns null when the motion has ended. */
-function continueMotion(motion: Motion, { areaRatio }: FrameChange): Motion | null {
-  const now = performance.now();
-  if (areaRatio >= motion.minAreaRatio) {
-    const lastSeenAt = motion.gapFrameCount < MAX_GAP_FRAME_COUNT ? now : motion.lastSeenAt;
-    return { ...motion, gapFrameCount: 0, lastSeenAt };
-  }
-  if (now - motion.lastSeenAt >= SETTLE_DELAY_MS) return null;
-  return { ...motion, gapFrameCount: motion.gapFrameCount + 1 };
 }

@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
 const MAX_PENDING_WRITE_COUNT = 3;
-const MAX_PENDING_BYTES = 32 * 1024;
+/** Above the size of a reduced frame, so that motion is not limited to one frame per round trip. */
+const MAX_PENDING_BYTES = 64 * 1024;
 const MAX_ACK_DELAY_MS = 500;
 
 /** A Firestore write cannot be cancelled, so frames are dropped before the write, while the window is closed. */

@@ -53,11 +53,11 @@ export async function startTestSender({
     stopSender,
     getLastBatch: () => channel.writeChunks.mock.lastCall[0],
     getWatchedFrame: () => assembleFrame([...documentsById.values()], 'request-1'),
-    async scrollScreen(stepCount, stepIntervalMs = 100) {
+    async scrollScreen(stepCount) {
       for (let step = 0; step < stepCount; step += 1) {
         scrollOffset += 1;
         screen.changeScreen();
-        await jest.advanceTimersByTimeAsync(stepIntervalMs);
+        await jest.advanceTimersByTimeAsync(100);
       }
     },
   };
