@@ -29,15 +29,20 @@ export function encodeCanvas(source: HTMLCanvasElement, options: FrameOptions): 
   return { ...size, chunks };
 }
 
-/** Captures the canvas that `renderScreen` returns. It needs no consent. */
-export function createCanvasScreenCapture(
-  renderScreen: () => HTMLCanvasElement | Promise<HTMLCanvasElement>,
-): ScreenCapture {
+/** A capture that needs no consent and that the system never ends. */
+export function createConsentedScreenCapture(captureFrame: ScreenCapture['captureFrame']): ScreenCapture {
   return {
     captureScope: 'screen',
     startCapture: async () => 'started',
-    captureFrame: async (options) => encodeCanvas(await renderScreen(), options),
+    captureFrame,
     stopCapture: asyncNoop,
     addEndListener: () => noop,
   };
+}
+
+/** Captures the canvas that `renderScreen` returns. */
+export function createCanvasScreenCapture(
+  renderScreen: () => HTMLCanvasElement | Promise<HTMLCanvasElement>,
+): ScreenCapture {
+  return createConsentedScreenCapture(async (options) => encodeCanvas(await renderScreen(), options));
 }
