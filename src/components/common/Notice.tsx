@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADIUS, SPACING, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
+import { CloseButton } from './CloseButton';
 
 interface NoticeProps {
   title: string;
@@ -25,7 +24,6 @@ export function Notice({
   inline,
   onDismiss,
 }: NoticeProps): ReactNode {
-  const { t } = useTranslation();
   useAnnouncement(title);
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
@@ -40,9 +38,7 @@ export function Notice({
           </AppText>
         )}
       </View>
-      {onDismiss && (
-        <IconButton icon="close" size={20} color={tone} label={t('common.close')} onPress={onDismiss} />
-      )}
+      {onDismiss && <CloseButton color={tone} onPress={onDismiss} />}
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAutoDismiss } from '@/hooks/useAutoDismiss';
 import { createThemedStyles, SPACING } from '@/theme';
 import { Card } from './Card';
-import { IconButton } from './IconButton';
+import { CloseButton } from './CloseButton';
 import { SlideIn } from './SlideIn';
 
 interface ToastProps {
@@ -16,7 +15,6 @@ interface ToastProps {
 }
 
 export function Toast({ announcement, autoDismiss, onDismiss, children }: ToastProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   useAnnouncement(announcement);
 
@@ -26,13 +24,7 @@ export function Toast({ announcement, autoDismiss, onDismiss, children }: ToastP
     <SlideIn fromOffset={16}>
       <Card role="status" style={styles.toast}>
         <View style={styles.content}>{children}</View>
-        <IconButton
-          icon="close"
-          size={20}
-          color="secondaryText"
-          label={t('common.close')}
-          onPress={onDismiss}
-        />
+        <CloseButton onPress={onDismiss} />
       </Card>
     </SlideIn>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles, SPACING, type ColorName } from '@/theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
+import { CloseButton } from '../common/CloseButton';
 import { ListRow, RowDetail } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
@@ -70,19 +70,7 @@ export function ItemMenu({
   return (
     <Sheet label={name} onRequestClose={closeMenu}>
       <View style={styles.menu}>
-        <ListRow
-          leading={icon}
-          title={name}
-          actions={
-            <IconButton
-              icon="close"
-              size={20}
-              color="secondaryText"
-              label={t('common.close')}
-              onPress={closeMenu}
-            />
-          }
-        >
+        <ListRow leading={icon} title={name} actions={<CloseButton onPress={closeMenu} />}>
           <RowDetail truncated>{detail}</RowDetail>
         </ListRow>
         <View style={styles.divider} />
