@@ -6,7 +6,12 @@ import { TextInput, View } from 'react-native';
 function FakeRichEditor({ ref, onChange, editorInitializedCallback, onRenderProcessGone }) {
   const [html, setHtml] = useState('');
   const handleLoad = useEffectEvent(editorInitializedCallback);
-  useImperativeHandle(ref, () => ({ setContentHTML: setHtml, setContentStyle: noop, registerToolbar: noop }));
+  useImperativeHandle(ref, () => ({
+    setContentHTML: setHtml,
+    setContentStyle: noop,
+    blurContentEditor: noop,
+    registerToolbar: noop,
+  }));
   useEffect(() => handleLoad(), []);
 
   function handleChangeText(text) {

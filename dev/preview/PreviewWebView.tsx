@@ -18,7 +18,7 @@ export function PreviewWebView({ ref, source, onLoadProgress, onError }: DeviceW
     onLoadProgress?.({ nativeEvent: { progress: 1 } } as WebViewProgressEvent);
     // An iframe also fires `load` for its error page, so a second request detects the failure.
     fetch(uri, { mode: 'no-cors' }).catch(() =>
-      onError?.({ nativeEvent: { url: uri } } as WebViewErrorEvent),
+      onError?.({ nativeEvent: { url: uri }, preventDefault: noop } as WebViewErrorEvent),
     );
   }
 

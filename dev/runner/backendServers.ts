@@ -64,9 +64,11 @@ export function prepareBackendServers(options: BackendOptions): ServerProcess[] 
       name: 'emulators',
       command: `npm run build:functions && firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only auth,firestore,functions`,
       cwd: outputDirectory,
-      env: { XDG_CONFIG_HOME: writeCliSettings(outputDirectory) },
-      // The CLI blocks on `npm show firebase-functions` whenever it loads the functions.
-      env: { npm_config_offline: 'true' },
+      env: {
+        XDG_CONFIG_HOME: writeCliSettings(outputDirectory),
+        // The CLI blocks on `npm show firebase-functions` whenever it loads the functions.
+        npm_config_offline: 'true',
+      },
       ports: [ports.auth, ports.firestore, ports.functions],
     },
     {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { DeviceWebViewProps, WebViewHandle } from '@/device/deviceViews';
 import { isAllowedInBrowser, toHttpsUrl } from '@/utils/urls';
 
@@ -34,7 +34,7 @@ const RESTRICTION_PROPS: DeviceWebViewProps = {
 };
 
 /** `initialUrl` must be https, because Android does not ask before the first load. */
-export function useBrowser(initialUrl: string): Browser {
+export function useBrowser(initialUrl: string, isInFront: boolean): Browser {
   const webView = useRef<WebViewHandle>(null);
   const lastCrashAt = useRef(-Infinity);
   const [mount, setMount] = useState({ key: 0, source: { uri: initialUrl } });
@@ -44,11 +44,20 @@ export function useBrowser(initialUrl: string): Browser {
   const [error, setError] = useState<BrowserError | null>(null);
   const [hasBlockedNavigation, setHasBlockedNavigation] = useState(false);
 
+  // Keyboard.dismiss() does not reach a web view, whose keyboard would stay above an overlay.
+  useEffect(() => {
+    if (!isInFront) webView.current?.injectJavaScript('document.activeElement?.blur(); true;');
+  }, [isInFront]);
+
   function remountWebView(): void {
     setError(null);
     setProgress(0);
     setCanGoBack(false);
     setMount({ key: mount.key + 1, source: { uri: currentUrl } });
+  }
+
+  function trackUrl(url: string | null): void {
+    setCurrentUrl((previousUrl) => toHttpsUrl(url ?? '') ?? previousUrl);
   }
 
   function handleCrash(): void {
@@ -63,9 +72,12 @@ export function useBrowser(initialUrl: string): Browser {
     ...RESTRICTION_PROPS,
     ref: webView,
     source: mount.source,
-    onShouldStartLoadWithRequest({ url, isTopFrame }) {
+    // Android omits isTopFrame.
+    onShouldStartLoadWithRequest({ url, isTopFrame = true }) {
       const isAllowed = isAllowedInBrowser(url);
       if (isTopFrame) setHasBlockedNavigation(!isAllowed);
+      // A page with an error status can redirect by itself, as a bot check does.
+      if (isTopFrame && isAllowed) setError(null);
       return isAllowed;
     },
     onOpenWindow({ nativeEvent }) {
@@ -74,16 +86,23 @@ export function useBrowser(initialUrl: string): Browser {
       else setHasBlockedNavigation(true);
     },
     onNavigationStateChange(navigationState) {
-      const httpsUrl = toHttpsUrl(navigationState.url);
-      if (httpsUrl) setCurrentUrl(httpsUrl);
+      trackUrl(navigationState.url);
       setCanGoBack(navigationState.canGoBack);
       // Android does not ask before a form POST. iOS reports an empty URL before the first page commits.
       if (navigationState.url === '' || isAllowedInBrowser(navigationState.url)) return;
       webView.current?.stopLoading();
       setError((currentError) => currentError ?? 'insecure');
     },
-    onLoadProgress: ({ nativeEvent }) => setProgress(nativeEvent.progress),
-    onError: () => setError('network'),
+    onLoadProgress({ nativeEvent }) {
+      // After a cancelled navigation on iOS, only this event reports the URL of the page that remains.
+      trackUrl(nativeEvent.url);
+      setProgress(nativeEvent.progress);
+    },
+    onError(event) {
+      // Suppresses the library's own error page, which is in English.
+      event.preventDefault();
+      setError('network');
+    },
     onHttpError: () => setError('http'),
     onRenderProcessGone: handleCrash,
     onContentProcessDidTerminate: handleCrash,

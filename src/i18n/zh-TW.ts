@@ -253,6 +253,7 @@ export const zhTW = {
     back: '上一頁',
     reload: '重新整理',
     progressLabel: '網頁載入進度',
+    downloadRefused: '這裡不能下載檔案，請老師把檔案傳給你。',
     errorTitle: '這個網頁打不開',
     errors: {
       network: '請檢查網路連線，或稍後再試一次。',

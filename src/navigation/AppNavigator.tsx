@@ -26,7 +26,8 @@ declare global {
 export function AppNavigator(): ReactNode {
   const session = useClassSession();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // From iOS 26 a drag anywhere goes back by default, which would close a drawing exercise in the browser.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       {session ? (
         <Stack.Group>
           <Stack.Screen name="Classroom" component={ClassroomScreen} />

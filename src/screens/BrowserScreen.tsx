@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { useIsCovered } from '@/components/common/FocusLayer';
 import { Notice } from '@/components/common/Notice';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { StatusView } from '@/components/common/StatusView';
@@ -16,8 +18,10 @@ export function BrowserScreen({ route, navigation }: ScreenProps<'Browser'>): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const { WebView } = useAppContext().views;
-  const browser = useBrowser(route.params.url);
-  useBackButton(browser.canGoBack, browser.goBack);
+  const isFocused = useIsFocused();
+  const isInFront = !useIsCovered() && isFocused;
+  const browser = useBrowser(route.params.url, isInFront);
+  useBackButton(isInFront && browser.canGoBack, browser.goBack);
 
   return (
     <ScreenFrame>
@@ -29,7 +33,11 @@ export function BrowserScreen({ route, navigation }: ScreenProps<'Browser'>): Re
       )}
       <View style={styles.page}>
         <View collapsable={false} aria-hidden={browser.error !== null} style={styles.page}>
-          <WebView key={browser.webViewKey} {...browser.webViewProps} />
+          <WebView
+            key={browser.webViewKey}
+            {...browser.webViewProps}
+            lackPermissionToDownloadMessage={t('browser.downloadRefused')}
+          />
         </View>
         {browser.error && (
           <View style={[StyleSheet.absoluteFill, styles.errorPage]}>

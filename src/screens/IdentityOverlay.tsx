@@ -6,17 +6,17 @@ import { Overlay } from '@/components/common/Overlay';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { StatusView } from '@/components/common/StatusView';
 import { useServices } from '@/context/appContext';
-import { useClassSession, useConnectionState, useSessionState } from '@/hooks/useClassSession';
+import { useClassSession, useSessionState } from '@/hooks/useClassSession';
 import { SPACING } from '@/theme';
 
 export function IdentityOverlay({ isInSchoolbag }: { isInSchoolbag: boolean }): ReactNode {
   const { t } = useTranslation();
   const { confirmIdentity, leaveClass } = useServices().session;
   const session = useClassSession();
-  const isConnected = useConnectionState() === 'connected';
+  const isSuspended = useSessionState((state) => state.isSuspended);
   const needsConfirmation = useSessionState((state) => state.needsIdentityConfirmation);
-  // The schoolbag belongs to the tablet, so offline work in it is not interrupted.
-  if (!session || !needsConfirmation || (isInSchoolbag && !isConnected)) return null;
+  // The schoolbag belongs to the tablet, so work in it is not interrupted while an outage lasts.
+  if (!session || !needsConfirmation || (isInSchoolbag && !isSuspended)) return null;
 
   const title = t('classroom.identity.title', { name: session.displayName });
   return (

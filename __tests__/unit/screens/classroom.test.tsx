@@ -74,8 +74,9 @@ describe('an unexpected error', () => {
 
   it('during start-up shows a restart button that starts the app', async () => {
     const device = createFakeDevice();
-    jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+    const multiGet = jest.spyOn(device.storage, 'multiGet').mockRejectedValue(new Error('I/O error'));
     await renderFakeHubApp({ device });
+    multiGet.mockRestore();
 
     await pressButton('重新啟動');
 

@@ -55,6 +55,24 @@ describe('the browser', () => {
     expect(emitWebViewEvent('shouldStartLoadWithRequest', { url, isTopFrame: true })).toBe(expected);
   });
 
+  it('explains a blocked navigation on Android, which omits isTopFrame', async () => {
+    await renderBrowser();
+
+    emitWebViewEvent('shouldStartLoadWithRequest', { url: 'http://site.invalid/' });
+
+    expect(screen.getByText('這不是安全的 https 網址，所以沒有開啟。')).toBeOnTheScreen();
+  });
+
+  it('removes its error page when the page navigates on by itself', async () => {
+    await renderBrowser();
+    const { onShouldStartLoadWithRequest } = screen.getByTestId('web-view').props;
+    emitWebViewEvent('httpError');
+
+    act(() => onShouldStartLoadWithRequest({ url: 'https://site.invalid/2', isTopFrame: true }));
+
+    expect(screen.queryByText('這個網頁打不開')).toBeNull();
+  });
+
   it('passes no URL to another app and grants no camera', async () => {
     await renderBrowser();
 
@@ -91,6 +109,17 @@ describe('the browser', () => {
     expect(screen.getByText('other.invalid')).toBeOnTheScreen();
   });
 
+  it("closes the page's keyboard when a relay covers it", async () => {
+    const { hub, views } = await renderLinks({ title: '練習網站', url: 'https://site.invalid/' });
+    await pressButton('練習網站');
+
+    await act(async () => hub.startRelay());
+
+    expect(views.webViewHandle.injectJavaScript).toHaveBeenCalledWith(
+      'document.activeElement?.blur(); true;',
+    );
+  });
+
   it('goes to the previous page on Back', async () => {
     const { pressBack, webViewHandle } = await renderBrowser();
     emitWebViewEvent('navigationStateChange', { url: 'https://site.invalid/2', canGoBack: true });
@@ -103,7 +132,7 @@ describe('the browser', () => {
   it.each(['error', 'httpError'])('shows its error page on %s', async (eventName) => {
     await renderBrowser();
 
-    emitWebViewEvent(eventName, { nativeEvent: { statusCode: 404 } });
+    emitWebViewEvent(eventName, { preventDefault: jest.fn() });
 
     expect(screen.getByText('這個網頁打不開')).toBeOnTheScreen();
   });

@@ -18,6 +18,10 @@ export function FocusLayer({ isCovered, ...viewProps }: FocusLayerProps): ReactN
   );
 }
 
+export function useIsCovered(): boolean {
+  return use(IsCoveredContext);
+}
+
 export function useTabIndex(): -1 | undefined {
-  return use(IsCoveredContext) ? -1 : undefined;
+  return useIsCovered() ? -1 : undefined;
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 import {
   createThemedStyles,
   FONT_FAMILIES,
@@ -13,15 +13,18 @@ import { useTabIndex } from './FocusLayer';
 export interface UncontrolledInputProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
   ref?: Ref<TextInput>;
   label: string;
+  /** Pass the current text. It is read only when the native input mounts. */
+  defaultValue?: string;
 }
 
 /** The app's only TextInput. On iOS, `value`, `maxLength` and a changing `defaultValue` interrupt Zhuyin composition. */
-export function UncontrolledInput({
-  label,
-  defaultValue,
-  style,
-  ...inputProps
-}: UncontrolledInputProps): ReactNode {
+export function UncontrolledInput(props: UncontrolledInputProps): ReactNode {
+  // React Native restores the initial text when the text's color or scale changes, so such a change remounts it.
+  const appearanceKey = `${usePalette().text} ${useWindowDimensions().fontScale}`;
+  return <NativeInput key={props.defaultValue === undefined ? null : appearanceKey} {...props} />;
+}
+
+function NativeInput({ label, defaultValue, style, ...inputProps }: UncontrolledInputProps): ReactNode {
   const palette = usePalette();
   const [initialValue] = useState(defaultValue);
   return (

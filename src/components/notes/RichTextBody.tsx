@@ -1,5 +1,5 @@
 import { isString } from 'es-toolkit';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RichEditor as PellEditor } from 'react-native-pell-rich-editor';
@@ -7,6 +7,7 @@ import { useAppContext } from '@/context/appContext';
 import { EMPTY_BODY_HTML, sanitizeNoteHtml } from '@/services/notes/noteHtml';
 import { MAX_FONT_SCALE, SPACING, usePalette } from '@/theme';
 import { AppText } from '../common/AppText';
+import { useIsCovered } from '../common/FocusLayer';
 import { PageColumn } from '../common/PageColumn';
 import { createEditorPage } from './editorPage';
 import { FormatToolbar, type FormatAction } from './FormatToolbar';
@@ -35,6 +36,13 @@ export function RichTextBody({ bodyHtml, footer, onChange }: RichTextBodyProps):
     () => ({ backgroundColor: palette.background, color: palette.text }),
     [palette],
   );
+
+  const isCovered = useIsCovered();
+
+  // Keyboard.dismiss() does not reach a web view, whose keyboard would stay above an overlay.
+  useEffect(() => {
+    if (isCovered) editor.current?.blurContentEditor();
+  }, [isCovered]);
 
   function writeBodyToPage(): void {
     editor.current?.setContentHTML(sanitizeNoteHtml(bodyHtml) || EMPTY_BODY_HTML);

@@ -37,7 +37,7 @@ export function RenameSheet({ initialName, maxNameLength, onRename, onCancel }: 
       <TextField
         icon="pencil-outline"
         label={t('schoolbag.newName')}
-        defaultValue={initialName}
+        defaultValue={name}
         error={error}
         trailing={<LengthCounter text={name} limit={maxNameLength} />}
         autoFocus

@@ -14,8 +14,14 @@ export interface RecentClasses {
 
 export async function loadRecentClasses({ database, reportError }: ServiceContext): Promise<RecentClasses> {
   const collection = database.recentClasses;
-  const { records } = await collection.readAllRecords();
-  const store = createStore(() => ({ classes: orderBy(records, ['joinedAt'], ['desc']) }));
+  const { records } = await collection.readAllRecords().catch((error) => {
+    // The list is only a shortcut, so a failed read must not prevent start-up.
+    reportError('recentClasses.load', error);
+    return { records: [] };
+  });
+  const store = createStore<{ classes: RecentClass[] }>(() => ({
+    classes: orderBy(records, ['joinedAt'], ['desc']),
+  }));
 
   function getOtherClasses(classId: string): RecentClass[] {
     return store.getState().classes.filter((recentClass) => recentClass.classId !== classId);
