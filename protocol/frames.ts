@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { captureModeSchema } from './commands';
 import { idSchema, timestampSchema } from './fields';
 
-/** `frames/{studentId}`: proves that the stream is alive while a still screen writes no chunk. */
+/** `frames/{studentId}`: the stream's keep-alive, because an unchanged screen writes no chunk. */
 export const frameStatusSchema = z.object({
   requestId: idSchema,
   mode: captureModeSchema,

@@ -1,3 +1,5 @@
+// firestore.rules and storage.rules repeat some of these values, and ruleLimits.test.ts compares them by name.
+
 export const MAX_NAME_LENGTH = 20;
 export const MAX_CLASS_NAME_LENGTH = 60;
 export const JOIN_CODE_LENGTH = 6;

@@ -24,7 +24,7 @@ export interface Database {
   links: RecordCollection<StudentRecord<records.LinkList>>;
 }
 
-function addStudentId<State>(stateSchema: z.ZodType<State>): z.ZodType<StudentRecord<State>> {
+function createStudentRecordSchema<State>(stateSchema: z.ZodType<State>): z.ZodType<StudentRecord<State>> {
   return z.object({ studentId: z.string(), state: stateSchema });
 }
 
@@ -36,8 +36,8 @@ export function createDatabase(storage: KeyValueStorage): Database {
     notes: createRecordCollection(storage, 'notes', records.noteSchema),
     files: createRecordCollection(storage, 'files', records.receivedFileSchema),
     deletedTransfers: createRecordCollection(storage, 'deletedTransfers', records.deletedTransferSchema),
-    thread: createRecordCollection(storage, 'thread', addStudentId(records.threadSchema)),
-    draft: createRecordCollection(storage, 'draft', addStudentId(records.draftSchema)),
-    links: createRecordCollection(storage, 'links', addStudentId(records.linkListSchema)),
+    thread: createRecordCollection(storage, 'thread', createStudentRecordSchema(records.threadSchema)),
+    draft: createRecordCollection(storage, 'draft', createStudentRecordSchema(records.draftSchema)),
+    links: createRecordCollection(storage, 'links', createStudentRecordSchema(records.linkListSchema)),
   };
 }

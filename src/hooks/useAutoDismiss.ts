@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 const AUTO_DISMISS_DELAY_MS = 6_000;
 
-/** Calls `onDismiss` a few seconds after `notice` takes a truthy value. Another value restarts the delay. */
+/** Calls `onDismiss` AUTO_DISMISS_DELAY_MS after `notice` becomes truthy. Another value restarts the delay. */
 export function useAutoDismiss(notice: unknown, onDismiss: () => void): void {
   const handleTimeout = useEffectEvent(onDismiss);
 

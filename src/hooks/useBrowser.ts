@@ -23,7 +23,7 @@ export interface Browser {
 }
 
 const RESTRICTION_PROPS: DeviceWebViewProps = {
-  // The web view passes a URL outside this list to another app, without asking onShouldStartLoadWithRequest.
+  // The web view passes a URL outside this list to another app, without calling onShouldStartLoadWithRequest.
   originWhitelist: ['*'],
   mixedContentMode: 'never',
   mediaCapturePermissionGrantType: 'deny',
@@ -33,7 +33,7 @@ const RESTRICTION_PROPS: DeviceWebViewProps = {
   allowsInlineMediaPlayback: true,
 };
 
-/** `initialUrl` must be https, because Android does not ask before the first load. */
+/** `initialUrl` must be https, because Android skips onShouldStartLoadWithRequest for the first load. */
 export function useBrowser(initialUrl: string, isInFront: boolean): Browser {
   const webView = useRef<WebViewHandle>(null);
   const lastCrashAt = useRef(-Infinity);
@@ -88,7 +88,8 @@ export function useBrowser(initialUrl: string, isInFront: boolean): Browser {
     onNavigationStateChange(navigationState) {
       trackUrl(navigationState.url);
       setCanGoBack(navigationState.canGoBack);
-      // Android does not ask before a form POST. iOS reports an empty URL before the first page commits.
+      // Android skips onShouldStartLoadWithRequest for a form POST.
+      // iOS reports an empty URL before the first page commits.
       if (navigationState.url === '' || isAllowedInBrowser(navigationState.url)) return;
       webView.current?.stopLoading();
       setError((currentError) => currentError ?? 'insecure');

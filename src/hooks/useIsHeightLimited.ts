@@ -3,8 +3,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 const MIN_FULL_LAYOUT_HEIGHT = 600;
 
-/** Whether decoration should give way to controls, because the window is short or the keyboard is open. */
+/** True when the keyboard is visible or the window is shorter than MIN_FULL_LAYOUT_HEIGHT. */
 export function useIsHeightLimited(): boolean {
   const { height } = useWindowDimensions();
-  return useKeyboardState(({ isVisible }) => isVisible) || height < MIN_FULL_LAYOUT_HEIGHT;
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  return isKeyboardVisible || height < MIN_FULL_LAYOUT_HEIGHT;
 }

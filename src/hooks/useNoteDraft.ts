@@ -4,7 +4,7 @@ import { useAppContext } from '@/context/appContext';
 import type { NoteDraft, NoteDraftState } from '@/services/notes/noteDraft';
 import { combineUnsubscribes } from '@/utils/subscriptions';
 
-/** Follows `draft`, and saves it when the app leaves the foreground, a relay starts or the editor unmounts. */
+/** Subscribes to `draft`, and saves it when the foreground or relay state changes and when the editor unmounts. */
 export function useNoteDraft(draft: NoteDraft): NoteDraftState & { hasSaveFailed: boolean } {
   const { services, device, reportError } = useAppContext();
   const state = useStore(draft.store);
@@ -15,8 +15,8 @@ export function useNoteDraft(draft: NoteDraft): NoteDraftState & { hasSaveFailed
   useEffect(
     () =>
       combineUnsubscribes(
-        device.addForegroundListener(draft.saveNow),
-        services.relay.store.subscribe(draft.saveNow),
+        device.addForegroundListener(draft.flushPendingSave),
+        services.relay.store.subscribe(draft.flushPendingSave),
         () => void draft.finishEditing().catch((error) => reportError('notes.finishEditing', error)),
       ),
     [draft, device, services, reportError],

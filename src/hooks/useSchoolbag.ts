@@ -23,7 +23,6 @@ export function useDownloadedBytes(fileId: string): number | null {
 /** The files that the incoming file toast reports on, oldest first. */
 export function useIncomingFiles(): ReceivedFile[] {
   const { fileIds } = useStore(useServices().transfers.toastStore);
-  return useFileList()
-    .files.filter(({ id }) => fileIds.includes(id))
-    .reverse();
+  const { files } = useFileList();
+  return files.filter(({ id }) => fileIds.includes(id)).reverse();
 }

@@ -55,8 +55,9 @@ export function createSnapshotListeners({ onError, onInvalidDocument }: ErrorHan
             if (result.success) valuesById.set(doc.id, { ...result.data, id: doc.id });
             else onInvalidDocument(result.error);
           }
-          if (!snapshot.metadata.fromCache)
+          if (!snapshot.metadata.fromCache) {
             onValues(snapshot.docs.flatMap(({ id }) => valuesById.get(id) ?? []));
+          }
         },
       });
     },

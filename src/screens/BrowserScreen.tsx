@@ -19,7 +19,8 @@ export function BrowserScreen({ route, navigation }: ScreenProps<'Browser'>): Re
   const styles = useStyles();
   const { WebView } = useAppContext().views;
   const isFocused = useIsFocused();
-  const isInFront = !useIsCovered() && isFocused;
+  const isCovered = useIsCovered();
+  const isInFront = isFocused && !isCovered;
   const browser = useBrowser(route.params.url, isInFront);
   useBackButton(isInFront && browser.canGoBack, browser.goBack);
 

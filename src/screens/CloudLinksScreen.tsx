@@ -16,14 +16,16 @@ export function CloudLinksScreen(): ReactNode {
   const links = useCloudLinks();
 
   function renderContent(): ReactNode {
-    if (links?.length)
+    if (links?.length) {
       return (
         <CardList items={links} getKey={({ id }) => id} renderItem={(link) => <LinkRow link={link} />} />
       );
-    if (links)
+    }
+    if (links) {
       return (
         <StatusView icon="cloud-outline" tone="info" title={t('links.empty')} body={t('links.emptyBody')} />
       );
+    }
     if (connectionState === 'connecting' || connectionState === 'connected') return <SkeletonList />;
     return (
       <StatusView

@@ -13,6 +13,8 @@ import { formatByteCount, joinDetails } from '@/utils/formatting';
 
 // WebKit converts Office documents to pages under its own x-apple-ql-id scheme.
 const LOCAL_URL_PATTERN = /^(file|about|x-apple-ql-id\d*):/;
+/** WebKit reports this error when its media player handles the file, so it is not a failure. */
+const MEDIA_PLAYER_ERROR_CODE = 204;
 
 export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactNode {
   const { file, viewerUri } = route.params;
@@ -47,8 +49,7 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactNod
           allowsLinkPreview={false}
           originWhitelist={['*']}
           onShouldStartLoadWithRequest={({ url }) => LOCAL_URL_PATTERN.test(url)}
-          // WebKit reports a media file that its player took over as error 204.
-          onError={({ nativeEvent }) => setHasFailed(nativeEvent.code !== 204)}
+          onError={({ nativeEvent }) => setHasFailed(nativeEvent.code !== MEDIA_PLAYER_ERROR_CODE)}
           renderError={() => <></>}
           onContentProcessDidTerminate={() => setHasFailed(true)}
         />

@@ -32,10 +32,12 @@ function WatchScreen({ presenterName }: { presenterName: string }): ReactNode {
   const continueInEditor = useEffectEvent(() => {
     if (!draft || !session.store.getState().session) return;
     const { note, status } = draft.store.getState();
-    draft.saveNow();
+    draft.flushPendingSave();
     if (status !== 'new') navigation.dispatch(StackActions.push('NoteEditor', { noteId: note.id }));
   });
-  useEffect(() => () => continueInEditor(), []);
+  useEffect(() => {
+    return () => continueInEditor();
+  }, []);
 
   function closeNotePanel(): void {
     setDraft(null);

@@ -20,10 +20,15 @@ export function formatDay(dateTime: string): string {
   return format(dateTime, isThisYear(dateTime) ? 'M月d日' : 'y年M月d日');
 }
 
+/** `1月8日 下午 2:05` */
+export function formatDayAndTime(dateTime: string): string {
+  return `${formatDay(dateTime)} ${formatTimeOfDay(dateTime)}`;
+}
+
 /** `下午 2:05`, `昨天 下午 2:05`, or the day alone for anything older */
 export function formatTimestamp(dateTime: string): string {
   if (isToday(dateTime)) return formatTimeOfDay(dateTime);
-  return isYesterday(dateTime) ? `${formatDay(dateTime)} ${formatTimeOfDay(dateTime)}` : formatDay(dateTime);
+  return isYesterday(dateTime) ? formatDayAndTime(dateTime) : formatDay(dateTime);
 }
 
 /** `02:14`. The minutes continue past 59. */

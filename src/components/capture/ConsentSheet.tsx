@@ -27,8 +27,8 @@ export function ConsentSheet(): ReactNode {
       <View style={styles.facts}>
         <ConsentFact icon="people-outline" text={t(`capture.audience.${mode}`)} />
         <ConsentFact icon="tablet-landscape-outline" text={t(`capture.scope.${captureScope}`)} />
-        <ConsentFact icon="radio-button-on" text={t('capture.bannerPromise')} />
-        <ConsentFact icon="stop-circle-outline" text={t('capture.stopPromise')} />
+        <ConsentFact icon="radio-button-on" text={t('capture.bannerFact')} />
+        <ConsentFact icon="stop-circle-outline" text={t('capture.stopFact')} />
       </View>
       <View style={styles.buttons}>
         <Button

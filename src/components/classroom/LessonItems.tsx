@@ -13,12 +13,14 @@ const MAX_ITEM_COUNT = 6;
 /** The newest notes and files of one class. */
 export function LessonItems({ classId }: { classId: string }): ReactNode {
   const { t } = useTranslation();
-  const noteItems = useNoteList()
-    .entries.filter(({ note }) => note.classId === classId)
+  const { entries } = useNoteList();
+  const { files } = useFileList();
+  const noteItems = entries
+    .filter(({ note }) => note.classId === classId)
     .slice(0, MAX_ITEM_COUNT)
     .map((entry) => ({ time: entry.note.updatedAt, row: <NoteRow key={entry.note.id} entry={entry} /> }));
-  const fileItems = useFileList()
-    .files.filter((file) => file.classId === classId)
+  const fileItems = files
+    .filter((file) => file.classId === classId)
     .slice(0, MAX_ITEM_COUNT)
     .map((file) => ({ time: file.receivedAt, row: <FileRow key={file.id} file={file} /> }));
   const items = orderBy([...noteItems, ...fileItems], ['time'], ['desc']).slice(0, MAX_ITEM_COUNT);

@@ -17,12 +17,16 @@ function ToastStack({ style }: Pick<ViewProps, 'style'>): ReactNode {
 
 /** Floats over the bottom of the current screen. */
 export function FloatingToasts(): ReactNode {
-  return <ToastStack style={{ position: 'absolute', bottom: useSafeAreaInsets().bottom + SPACING.sm }} />;
+  const insets = useSafeAreaInsets();
+
+  return <ToastStack style={{ position: 'absolute', bottom: insets.bottom + SPACING.sm }} />;
 }
 
 /** Takes a row of its own, in a screen where a floating toast would cover a field or a control. */
 export function InlineToasts(): ReactNode {
-  return useIsFocused() && <ToastStack />;
+  const isFocused = useIsFocused();
+
+  return isFocused && <ToastStack />;
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme';
 
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+
   return (
-    <SafeAreaView edges={['bottom']} style={useStyles().bar}>
+    <SafeAreaView edges={['bottom']} style={styles.bar}>
       {children}
     </SafeAreaView>
   );

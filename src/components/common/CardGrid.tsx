@@ -13,10 +13,12 @@ function useColumnCount(): number {
 }
 
 function GridCell({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[styles.cell, { width: `${100 / useColumnCount()}%` }]}>{children}</View>;
+  const columnCount = useColumnCount();
+
+  return <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{children}</View>;
 }
 
-/** A few cards, in two columns on a tablet. */
+/** A grid without virtualization, for a short list. It has two columns on a tablet. */
 export function CardGrid({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.grid}>

@@ -10,7 +10,7 @@ interface ConfirmationSheetProps extends SheetButtonsProps {
   body: string;
 }
 
-/** Asks before a destructive action. */
+/** Requests confirmation of a destructive action. */
 export function ConfirmationSheet({ icon, title, body, ...buttonProps }: ConfirmationSheetProps): ReactNode {
   return (
     <Sheet label={title} onRequestClose={buttonProps.onCancel}>

@@ -11,5 +11,7 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  const palette = usePalette();
+
+  return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
 }

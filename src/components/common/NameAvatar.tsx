@@ -11,8 +11,10 @@ interface NameAvatarProps {
 }
 
 export function NameAvatar({ name, color, fill }: NameAvatarProps): ReactNode {
+  const palette = usePalette();
+
   return (
-    <View aria-hidden style={[styles.avatar, { backgroundColor: usePalette()[fill] }]}>
+    <View aria-hidden style={[styles.avatar, { backgroundColor: palette[fill] }]}>
       <AppText bold size="small" color={color} allowFontScaling={false}>
         {getNameInitial(name)}
       </AppText>

@@ -24,9 +24,10 @@ export function Notice({
   inline,
   onDismiss,
 }: NoticeProps): ReactNode {
+  const palette = usePalette();
   useAnnouncement(title);
   return (
-    <View role="alert" style={[styles.notice, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
+    <View role="alert" style={[styles.notice, { backgroundColor: palette[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} />
       <View style={[styles.text, inline && styles.inlineText]}>
         <AppText bold size="small" color={tone}>

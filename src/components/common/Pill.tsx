@@ -10,8 +10,10 @@ interface PillProps {
 }
 
 export function Pill({ label, tone, large }: PillProps): ReactNode {
+  const palette = usePalette();
+
   return (
-    <View style={[styles.pill, large && styles.large, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
+    <View style={[styles.pill, large && styles.large, { backgroundColor: palette[`${tone}Tint`] }]}>
       <AppText bold size={large ? 'small' : 'caption'} color={tone}>
         {label}
       </AppText>

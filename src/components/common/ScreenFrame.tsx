@@ -6,8 +6,10 @@ import { usePalette } from '@/theme';
 export const EDGES_ABOVE_BOTTOM_BAR: Edges = ['top', 'left', 'right'];
 
 export function ScreenFrame({ edges, children }: { edges?: Edges; children: ReactNode }): ReactNode {
+  const palette = usePalette();
+
   return (
-    <SafeAreaView edges={edges} style={{ flex: 1, backgroundColor: usePalette().background }}>
+    <SafeAreaView edges={edges} style={{ flex: 1, backgroundColor: palette.background }}>
       {children}
     </SafeAreaView>
   );

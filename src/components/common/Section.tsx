@@ -16,8 +16,10 @@ export function SectionHeader({ title, children }: { title: string; children?: R
 }
 
 export function SectionPlaceholder({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
+
   return (
-    <View style={useStyles().placeholder}>
+    <View style={styles.placeholder}>
       <AppText centered size="small" color="secondaryText">
         {text}
       </AppText>

@@ -4,5 +4,7 @@ import { usePalette, type ColorName } from '@/theme';
 
 /** Decorative: the text beside it says what is in progress. */
 export function Spinner({ color }: { color: ColorName }): ReactNode {
-  return <ActivityIndicator aria-hidden color={usePalette()[color]} />;
+  const palette = usePalette();
+
+  return <ActivityIndicator aria-hidden color={palette[color]} />;
 }

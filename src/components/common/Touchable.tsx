@@ -9,10 +9,12 @@ interface TouchableProps extends PressableProps {
 
 /** The base of every control: a button role, the minimum touch size and press feedback. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+  const tabIndex = useTabIndex();
+
   return (
     <Pressable
       role="button"
-      tabIndex={useTabIndex()}
+      tabIndex={tabIndex}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -19,25 +19,29 @@ export interface UncontrolledInputProps extends Omit<TextInputProps, 'value' | '
 
 /** The app's only TextInput. On iOS, `value`, `maxLength` and a changing `defaultValue` interrupt Zhuyin composition. */
 export function UncontrolledInput(props: UncontrolledInputProps): ReactNode {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   // React Native restores the initial text when the text's color or scale changes, so such a change remounts it.
-  const appearanceKey = `${usePalette().text} ${useWindowDimensions().fontScale}`;
+  const appearanceKey = `${palette.text} ${fontScale}`;
   return <NativeInput key={props.defaultValue === undefined ? null : appearanceKey} {...props} />;
 }
 
 function NativeInput({ label, defaultValue, style, ...inputProps }: UncontrolledInputProps): ReactNode {
   const palette = usePalette();
+  const styles = useStyles();
+  const tabIndex = useTabIndex();
   const [initialValue] = useState(defaultValue);
   return (
     <TextInput
       aria-label={label}
-      tabIndex={useTabIndex()}
+      tabIndex={tabIndex}
       defaultValue={initialValue}
       placeholderTextColor={palette.secondaryText}
       cursorColor={palette.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       // Android's full-screen editor in landscape would cover the capture banner.
       disableFullscreenUI
-      style={[useStyles().input, style]}
+      style={[styles.input, style]}
       {...inputProps}
     />
   );

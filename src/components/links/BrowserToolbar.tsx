@@ -9,7 +9,7 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 
-/** The web view reports no progress until the server answers. */
+/** The web view reports no progress until the server responds. */
 const MIN_VISIBLE_PROGRESS = 0.15;
 
 interface BrowserToolbarProps {
@@ -36,7 +36,7 @@ export function BrowserToolbar({ title, browser, onClose }: BrowserToolbarProps)
         </AppText>
         <View style={styles.domain}>
           <Icon name="lock-closed" size={12} color="secondaryText" />
-          {/* The end of a host name identifies the site, so a long one is cut at the start. */}
+          {/* The end of a host name identifies the site, so a long one is truncated at the start. */}
           <AppText
             size="caption"
             color="secondaryText"

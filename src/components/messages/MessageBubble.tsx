@@ -41,12 +41,13 @@ export const MessageBubble = memo(function MessageBubble({
     </>
   );
 
-  if (!isCovered && message.status !== 'failed')
+  if (!isCovered && message.status !== 'failed') {
     return (
       <View accessible style={containerStyle}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable
       onPress={() => (isCovered ? onReveal(message.id) : onRetry(message.id))}

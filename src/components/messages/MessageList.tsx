@@ -20,13 +20,14 @@ interface MessageListProps {
 export function MessageList({ messages, onRetry }: MessageListProps): ReactNode {
   const { loadOlderMessages } = useServices().messages;
   const { isCovered, revealItem } = usePrivacyCover();
+  const tabIndex = useTabIndex();
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
 
   return (
     <FlatList
       inverted
       // A hardware keyboard can scroll only a list that takes focus.
-      tabIndex={useTabIndex() ?? 0}
+      tabIndex={tabIndex ?? 0}
       data={newestFirst}
       keyExtractor={({ id }) => id}
       renderItem={({ item: message, index }) => {

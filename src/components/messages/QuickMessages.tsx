@@ -17,7 +17,8 @@ const QUICK_MESSAGES = [
 export function QuickMessages({ onSend }: { onSend(text: string): void }): ReactNode {
   const { t } = useTranslation();
   const { isTablet, hasLargeText } = useWindowLayout();
-  const hasTwoRows = !useIsHeightLimited() && !isTablet && !hasLargeText;
+  const isHeightLimited = useIsHeightLimited();
+  const hasTwoRows = !isHeightLimited && !isTablet && !hasLargeText;
 
   const buttons = QUICK_MESSAGES.map(({ key, icon }, index) => {
     const text = t(`messages.quick.${key}`);

@@ -7,7 +7,7 @@ import { useNoteDraft } from '@/hooks/useNoteDraft';
 import type { NoteDraft } from '@/services/notes/noteDraft';
 import { getNoteTitle } from '@/services/notes/noteService';
 import { createThemedStyles, FONT_FAMILIES, SPACING, TEXT_SIZES } from '@/theme';
-import { formatDay, formatTimeOfDay, joinDetails } from '@/utils/formatting';
+import { formatDayAndTime, joinDetails } from '@/utils/formatting';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../common/FieldError';
 import type { IconName } from '../common/Icon';
@@ -75,7 +75,7 @@ export function NoteEditor({ draft, closeIcon, closeLabel, footer, onClose }: No
         {isTitleTooLong && <FieldError message={t('notes.titleTooLong')} />}
         {!isHeightLimited && (
           <AppText size="caption" color="secondaryText" numberOfLines={1} style={styles.details}>
-            {joinDetails(`${formatDay(note.updatedAt)} ${formatTimeOfDay(note.updatedAt)}`, note.className)}
+            {joinDetails(formatDayAndTime(note.updatedAt), note.className)}
           </AppText>
         )}
       </PageColumn>

@@ -11,7 +11,7 @@ import { FileTypeIcon } from './FileTypeIcon';
 import { ItemMenu, type MenuAction } from './ItemMenu';
 import { OperationFailureSheet } from './OperationFailureSheet';
 
-const MAX_FILE_NAME_LENGTH = 200;
+const MAX_BASE_NAME_LENGTH = 200;
 
 export function FileMenu({ initialFile }: { initialFile: ReceivedFile }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function FileMenu({ initialFile }: { initialFile: ReceivedFile }): ReactN
         detail={joinDetails(formatByteCount(file.sizeBytes), file.className)}
         actions={getActions()}
         editableName={splitFileName(file.fileName).baseName}
-        maxNameLength={MAX_FILE_NAME_LENGTH}
+        maxNameLength={MAX_BASE_NAME_LENGTH}
         onRename={(baseName) => operation.runOperation('rename', () => files.renameFile(file, baseName))}
         onDelete={() => operation.runOperation('delete', () => files.deleteFile(file))}
       />

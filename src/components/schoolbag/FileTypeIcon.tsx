@@ -8,7 +8,13 @@ import { IconBox } from '../common/IconBox';
 
 const MAX_BADGE_LENGTH = 5;
 
-const APPEARANCES: { extensions: string[]; icon: IconName; tone: Tone }[] = [
+interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+const DEFAULT_APPEARANCE: Appearance = { icon: 'document', tone: 'info' };
+const APPEARANCES: (Appearance & { extensions: string[] })[] = [
   { extensions: ['PDF'], icon: 'document-text', tone: 'danger' },
   { extensions: ['PPT', 'PPTX', 'ODP', 'KEY'], icon: 'easel', tone: 'warning' },
   { extensions: ['XLS', 'XLSX', 'ODS', 'CSV'], icon: 'grid', tone: 'success' },
@@ -21,8 +27,8 @@ const APPEARANCES: { extensions: string[]; icon: IconName; tone: Tone }[] = [
 export function FileTypeIcon({ fileName }: { fileName: string }): ReactNode {
   const palette = usePalette();
   const extension = splitFileName(fileName).extension.slice(1).toUpperCase();
-  const { icon = 'document', tone = 'info' } =
-    APPEARANCES.find(({ extensions }) => extensions.includes(extension)) ?? {};
+  const { icon, tone } =
+    APPEARANCES.find(({ extensions }) => extensions.includes(extension)) ?? DEFAULT_APPEARANCE;
   return (
     <IconBox icon={icon} tone={tone}>
       {extension !== '' && (

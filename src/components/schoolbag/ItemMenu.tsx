@@ -49,7 +49,7 @@ export function ItemMenu({
     setStep('closed');
   }
 
-  function closeAndRun(action: () => void): void {
+  function runMenuAction(action: () => void): void {
     closeMenu();
     action();
   }
@@ -60,13 +60,14 @@ export function ItemMenu({
       <RenameSheet
         initialName={editableName}
         maxNameLength={maxNameLength}
-        onRename={(newName) => closeAndRun(() => onRename(newName))}
+        onRename={(newName) => runMenuAction(() => onRename(newName))}
         onCancel={closeMenu}
       />
     );
   }
-  if (step === 'delete')
-    return <DeleteSheet name={name} onConfirm={() => closeAndRun(onDelete)} onCancel={closeMenu} />;
+  if (step === 'delete') {
+    return <DeleteSheet name={name} onConfirm={() => runMenuAction(onDelete)} onCancel={closeMenu} />;
+  }
   return (
     <Sheet label={name} onRequestClose={closeMenu}>
       <View style={styles.menu}>
@@ -75,7 +76,7 @@ export function ItemMenu({
         </ListRow>
         <View style={styles.divider} />
         {actions.map((action) => (
-          <MenuRow key={action.label} {...action} onPress={() => closeAndRun(action.onPress)} />
+          <MenuRow key={action.label} {...action} onPress={() => runMenuAction(action.onPress)} />
         ))}
         <MenuRow icon="pencil-outline" label={t('schoolbag.rename')} onPress={() => setStep('rename')} />
         <MenuRow
@@ -90,8 +91,10 @@ export function ItemMenu({
 }
 
 function MenuRow({ icon, label, color, onPress }: MenuAction): ReactNode {
+  const styles = useStyles();
+
   return (
-    <Touchable aria-label={label} onPress={onPress} style={useStyles().menuRow}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.menuRow}>
       <Icon name={icon} color={color} />
       <AppText color={color}>{label}</AppText>
     </Touchable>

@@ -25,10 +25,13 @@ export function RenameSheet({ initialName, maxNameLength, onRename, onCancel }: 
   }
 
   function handleSubmit(): void {
-    if (!hasVisibleCharacter(name)) setError(t('schoolbag.nameEmpty'));
-    else if (countCodePoints(name) > maxNameLength)
+    if (!hasVisibleCharacter(name)) {
+      setError(t('schoolbag.nameEmpty'));
+    } else if (countCodePoints(name) > maxNameLength) {
       setError(t('schoolbag.nameTooLong', { max: maxNameLength }));
-    else onRename(name);
+    } else {
+      onRename(name);
+    }
   }
 
   return (

@@ -53,8 +53,9 @@ export function SchoolbagPage<Item>(props: SchoolbagPageProps<Item>): ReactNode 
       );
     }
     const items = props.searchItems(query);
-    if (items.length > 0)
+    if (items.length > 0) {
       return <CardList items={items} getKey={props.getKey} renderItem={props.renderItem} />;
+    }
     if (query.trim() === '') return props.emptyView;
     return (
       <StatusView

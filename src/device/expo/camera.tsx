@@ -14,7 +14,7 @@ function getPermissionStatus(permission: PermissionResponse | null): CameraPermi
 export function useExpoCameraPermission(): CameraPermission {
   const [permission, requestPermission, refreshPermission] = useCameraPermissions();
 
-  // The hook does not notice a change made in the system settings.
+  // useCameraPermissions() does not detect a change made in the system settings.
   useEffect(
     () =>
       addForegroundListener((isForeground) => {

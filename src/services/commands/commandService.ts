@@ -51,8 +51,8 @@ export function startCommandService(
 
   function applyCommands(commands: HubCommand[]): void {
     const studentId = sessionStore.getState().session?.studentId;
-    if (commands.some(({ type, recipientId }) => type === 'kick' && recipientId === studentId))
-      return onKick();
+    const isKicked = commands.some(({ type, recipientId }) => type === 'kick' && recipientId === studentId);
+    if (isKicked) return onKick();
     store.setState({ ...reduceCommands(commands), isSynced: true });
     getCommandsNeedingReceipt(commands).forEach(({ id }) => acknowledgeCommand(id, 'received'));
   }
@@ -86,6 +86,7 @@ export function startCommandService(
     acknowledgeCommand,
     dispose: combineUnsubscribes(
       runStoreEffect(sessionStore, selectConnection, listenToConnection),
+      // clearCommands is the cleanup of this effect, so it runs when the session ends.
       runStoreEffect(sessionStore, selectSession, () => clearCommands),
     ),
   };

@@ -20,7 +20,7 @@ function filterByType<Type extends HubCommand['type']>(
   return commands.filter((command): command is CommandOfType<Type> => command.type === type);
 }
 
-function findLatestOpen<Start extends CaptureCommand | RelayCommand>(
+function findLatestOpenCommand<Start extends CaptureCommand | RelayCommand>(
   starts: Start[],
   stops: CommandOfType<'capture_stop' | 'relay_stop'>[],
 ): Start | null {
@@ -31,11 +31,14 @@ function findLatestOpen<Start extends CaptureCommand | RelayCommand>(
 /** Reduces the command history, oldest first, to the present. Nothing is replayed for a late joiner. */
 export function reduceCommands(commands: HubCommand[]): HubRequests {
   return {
-    captureCommand: findLatestOpen(
+    captureCommand: findLatestOpenCommand(
       filterByType(commands, 'capture_start'),
       filterByType(commands, 'capture_stop'),
     ),
-    relayCommand: findLatestOpen(filterByType(commands, 'relay_start'), filterByType(commands, 'relay_stop')),
+    relayCommand: findLatestOpenCommand(
+      filterByType(commands, 'relay_start'),
+      filterByType(commands, 'relay_stop'),
+    ),
     fileOffers: filterByType(commands, 'file_offer'),
   };
 }

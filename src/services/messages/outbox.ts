@@ -6,7 +6,7 @@ import type { HubConnection } from '@/hub/hubClient';
 import { combineUnsubscribes, runStoreEffect, type Unsubscribe } from '@/utils/subscriptions';
 import type { ChatMessage } from '../models';
 import type { ServiceContext } from '../serviceContext';
-import { selectLiveConnection } from '../session/sessionStore';
+import { selectLastHeartbeatAt, selectLiveConnection } from '../session/sessionStore';
 
 /** A write stays pending while the network is down. */
 const SEND_TIMEOUT_MS = 10_000;
@@ -42,7 +42,7 @@ export function startOutbox(
     });
   }
 
-  function sendWhileConnected(connection: HubConnection): Unsubscribe {
+  function startSendLoop(connection: HubConnection): Unsubscribe {
     let timer: ReturnType<typeof setTimeout> | null = null;
     let isStopped = false;
 
@@ -56,7 +56,7 @@ export function startOutbox(
       } catch (error) {
         if (isStopped) return;
         reportError('messages.send', error);
-        // The messages behind it fail too, so that none overtakes it.
+        // The later messages in the queue fail too, which preserves the send order.
         failSendingMessages();
       }
     }
@@ -88,17 +88,17 @@ export function startOutbox(
     };
   }
 
-  // These were interrupted by a restart.
+  // A stored message with status `sending` was interrupted by a restart.
   failSendingMessages();
   return combineUnsubscribes(
-    runStoreEffect(sessionStore, selectLiveConnection, sendWhileConnected),
+    runStoreEffect(sessionStore, selectLiveConnection, startSendLoop),
     // A message can be queued while a connection is being replaced, and the new one can fail.
     runStoreEffect(
       sessionStore,
-      (state) => state.connectionState === 'reconnecting' || null,
+      (state) => (state.connectionState === 'reconnecting' ? true : null),
       failSendingMessages,
     ),
-    // A short outage fails a message without changing the connection state, so a heartbeat marks the return.
-    runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, retryFailedMessages),
+    // A short outage fails a message without changing the connection state, so each heartbeat is a retry trigger.
+    runStoreEffect(sessionStore, selectLastHeartbeatAt, retryFailedMessages),
   );
 }

@@ -25,7 +25,7 @@ export interface NoteDraft {
   setTitle(title: string): void;
   /** Returns false, and keeps the previous body, when `bodyHtml` exceeds the size limit. */
   setBodyHtml(bodyHtml: string): boolean;
-  saveNow(): void;
+  flushPendingSave(): void;
   /** Saves the note, or discards it when it is new and blank. */
   finishEditing(): Promise<void>;
   deleteNote(): Promise<void>;
@@ -85,7 +85,7 @@ export function createNoteDraft(notes: NoteService, noteId: string | null): Note
       if (!isBodyTooLarge) applyEdit('bodyHtml', bodyHtml);
       return !isBodyTooLarge;
     },
-    saveNow: () => void scheduleSave.flush(),
+    flushPendingSave: () => void scheduleSave.flush(),
     async finishEditing() {
       const { title, bodyHtml } = store.getState().note;
       const isBlank = title === '' && extractPlainText(bodyHtml) === '';

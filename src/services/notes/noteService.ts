@@ -66,7 +66,7 @@ export function createNoteService({
   }));
   const scheduleRetry = debounce(() => unsavedNoteIds.forEach(writeNote), SAVE_RETRY_INTERVAL_MS);
 
-  /** Sorting waits until a list asks for it, so the cost of a save does not depend on the note count. */
+  /** getEntries() sorts lazily, so the cost of a save does not depend on the note count. */
   function getSnapshot(): Pick<NoteState, 'getEntries' | 'unsavedNoteIds'> {
     return {
       unsavedNoteIds: [...unsavedNoteIds],
@@ -123,10 +123,11 @@ export function createNoteService({
       return writeNote(note.id);
     },
     async deleteNote(noteId) {
-      // Removed first, so that a retry cannot write the note again behind the delete.
+      // Removed first, so that a retry cannot queue a write after the delete.
       unsavedNoteIds.delete(noteId);
       await database.notes.deleteRecord(noteId);
       entriesById.delete(noteId);
+      // A write that was already queued can have failed and added noteId again.
       unsavedNoteIds.delete(noteId);
       store.setState(getSnapshot());
     },

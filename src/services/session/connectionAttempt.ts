@@ -6,7 +6,7 @@ import type { ClassSession } from '../models';
 import type { ServiceContext } from '../serviceContext';
 import type { RemovalReason } from './sessionStore';
 
-/** The hub writes once per interval. The other half allows for jitter. */
+/** The hub writes once per HEARTBEAT_INTERVAL_MS. The extra half interval allows for jitter. */
 const MAX_HUB_SILENCE_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
 const PROGRESS_TIMEOUT_MS = 8_000;
 
@@ -17,7 +17,7 @@ export interface ConnectionAttempt {
   getHeartbeatStatus(): HeartbeatStatus;
   /** Does nothing while a heartbeat is pending. */
   sendHeartbeat(): void;
-  /** How much longer a pending heartbeat may go without progress. It is 0 when there is nothing to wait for. */
+  /** The time left of PROGRESS_TIMEOUT_MS. It is 0 when no heartbeat is pending or the server is unreachable. */
   getRemainingTimeoutMs(): number;
   close(): void;
 }
@@ -110,10 +110,14 @@ export function startConnectionAttempt(
     if (isClosed) return;
     heartbeatStatus = 'failed';
     const reason = getRefusalReason(error);
-    if (reason === 'membership_ended') options.onRemoved(toRemovalReason(getEndedMembershipStatus(error)));
-    // joinClass checks the code only when it finds no membership, so the class has been deleted.
-    else if (reason === 'invalid_code') options.onRemoved('class_ended');
-    else reportError('session.heartbeat', error);
+    if (reason === 'membership_ended') {
+      options.onRemoved(toRemovalReason(getEndedMembershipStatus(error)));
+    } else if (reason === 'invalid_code') {
+      // joinClass checks the code only when it finds no membership, so the class has been deleted.
+      options.onRemoved('class_ended');
+    } else {
+      reportError('session.heartbeat', error);
+    }
   }
 
   runHeartbeat().catch(handleFailure);

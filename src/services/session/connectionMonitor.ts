@@ -54,7 +54,7 @@ export function startConnectionMonitor(
     attempt = startAttempt();
   }
 
-  function scheduleNext(callback: () => void, delayMs: number): void {
+  function restartTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
     timer = setTimeout(callback, delayMs);
   }
@@ -62,7 +62,7 @@ export function startConnectionMonitor(
   function runHeartbeatInterval(): void {
     if (attempt.getHeartbeatStatus() !== 'succeeded') missedHeartbeatCount += 1;
     if (missedHeartbeatCount >= MAX_MISSED_HEARTBEAT_COUNT) return startRetrying();
-    scheduleNext(runHeartbeatInterval, HEARTBEAT_INTERVAL_MS);
+    restartTimer(runHeartbeatInterval, HEARTBEAT_INTERVAL_MS);
     attempt.sendHeartbeat();
   }
 
@@ -80,7 +80,7 @@ export function startConnectionMonitor(
   }
 
   function scheduleRetry(retryCount: number, delayMs = getReconnectDelayMs(retryCount)): void {
-    scheduleNext(() => {
+    restartTimer(() => {
       // On a slow link an attempt takes longer than the first delays, and must not be interrupted.
       const remainingTimeoutMs = attempt.getRemainingTimeoutMs();
       if (remainingTimeoutMs > 0) return scheduleRetry(retryCount, remainingTimeoutMs);
@@ -95,7 +95,7 @@ export function startConnectionMonitor(
   }
 
   function handleHeartbeatSucceeded(connection: HubConnection): void {
-    if (isRetrying) scheduleNext(runHeartbeatInterval, HEARTBEAT_INTERVAL_MS);
+    if (isRetrying) restartTimer(runHeartbeatInterval, HEARTBEAT_INTERVAL_MS);
     clearTimeout(offlineTimer);
     missedHeartbeatCount = 0;
     isRetrying = false;
@@ -124,12 +124,12 @@ export function startConnectionMonitor(
     const { lastHeartbeatAt, isSuspended } = sessionStore.getState();
     // An earlier listener of the same event can have stopped this monitor.
     if (isSuspended) return;
-    const silenceMs = lastHeartbeatAt === null ? 0 : Math.abs(Date.now() - lastHeartbeatAt);
-    if (silenceMs > MAX_MISSED_HEARTBEAT_COUNT * HEARTBEAT_INTERVAL_MS) startRetrying();
+    const heartbeatAgeMs = lastHeartbeatAt === null ? 0 : Math.abs(Date.now() - lastHeartbeatAt);
+    if (heartbeatAgeMs > MAX_MISSED_HEARTBEAT_COUNT * HEARTBEAT_INTERVAL_MS) startRetrying();
     if (isRetrying) retryConnection();
   }
 
-  scheduleNext(runHeartbeatInterval, HEARTBEAT_INTERVAL_MS);
+  restartTimer(runHeartbeatInterval, HEARTBEAT_INTERVAL_MS);
   const removeListeners = combineUnsubscribes(
     device.addNetworkListener(checkConnection),
     device.addForegroundListener((isForeground) => {

@@ -3,13 +3,14 @@ import { CURRENT_RECORD_ID } from '@/database/database';
 import { combineUnsubscribes, runStoreEffect } from '@/utils/subscriptions';
 import type { ClassSession } from '../models';
 import type { ServiceContext } from '../serviceContext';
+import { selectLastHeartbeatAt } from './sessionStore';
 
 export interface IdentityCheck {
   confirmIdentity(): void;
   stop(): void;
 }
 
-/** A shared tablet can change hands, so a long gap between heartbeats requires the student to confirm their name. */
+/** Tablets are shared, so after STUDENT_IDLE_TIMEOUT_MS without a heartbeat the student must confirm their name. */
 export function startIdentityCheck(
   context: ServiceContext,
   session: ClassSession,
@@ -44,7 +45,7 @@ export function startIdentityCheck(
   }
 
   suspendIfIdle();
-  // During an outage the session is not suspended, so that it still notices when the class is back.
+  // During an outage the session is not suspended, so that its reconnect attempts continue.
   const timer = setInterval(checkIdleTime, HEARTBEAT_INTERVAL_MS);
 
   return {
@@ -55,7 +56,7 @@ export function startIdentityCheck(
     stop: combineUnsubscribes(
       () => clearInterval(timer),
       device.addForegroundListener(suspendIfIdle),
-      runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, handleHeartbeat),
+      runStoreEffect(sessionStore, selectLastHeartbeatAt, handleHeartbeat),
     ),
   };
 }

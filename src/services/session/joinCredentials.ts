@@ -5,13 +5,13 @@ import type { ServiceContext } from '../serviceContext';
 
 const LEAVE_RETRY_INTERVAL_MS = 8_000;
 
-/** Stores join secrets, so that a retried join finds its membership and a leave reaches the server eventually. */
+/** Stores join secrets, so that a retried join finds its membership and a leave can be resent after a restart. */
 export interface JoinCredentials {
   /** Returns the secret of an unfinished join with the same class and name, or stores a new one. */
   prepareJoinSecret(classId: string, displayName: string): Promise<string>;
   discardJoinSecret(joinSecret: string): Promise<void>;
   queueLeave(session: ClassSession): Promise<void>;
-  /** Never rejects. Repeats by itself until the server has confirmed every leave. */
+  /** Never rejects. Retries every LEAVE_RETRY_INTERVAL_MS until the server has confirmed every leave. */
   sendPendingLeaves(): Promise<void>;
   dispose(): void;
 }
@@ -23,8 +23,10 @@ export function createJoinCredentials({
   reportError,
 }: ServiceContext): JoinCredentials {
   const collection = database.joinCredentials;
-  const lifetime = new AbortController();
-  const scheduleRetry = debounce(sendPendingLeaves, LEAVE_RETRY_INTERVAL_MS, { signal: lifetime.signal });
+  const retryController = new AbortController();
+  const scheduleRetry = debounce(sendPendingLeaves, LEAVE_RETRY_INTERVAL_MS, {
+    signal: retryController.signal,
+  });
 
   function queueLeave({ classId, displayName, joinSecret }: ClassSession | JoinCredential): Promise<void> {
     return collection.writeRecord(joinSecret, { classId, displayName, joinSecret, status: 'leaving' });
@@ -65,6 +67,6 @@ export function createJoinCredentials({
     discardJoinSecret: collection.deleteRecord,
     queueLeave,
     sendPendingLeaves,
-    dispose: () => lifetime.abort(),
+    dispose: () => retryController.abort(),
   };
 }

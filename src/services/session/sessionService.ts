@@ -28,16 +28,18 @@ export async function startSessionService(
 ): Promise<SessionService> {
   const { sessionStore: store, database, device, hub, reportError } = context;
   let monitor: ConnectionMonitor | null = null;
-  let running: { identityCheck: IdentityCheck; stopMonitoring: Unsubscribe } | null = null;
+  let runningSession: { identityCheck: IdentityCheck; stopMonitoring: Unsubscribe } | null = null;
 
   function monitorConnection(session: ClassSession): Unsubscribe {
     monitor = startConnectionMonitor(context, session, endSession);
-    return combineUnsubscribes(monitor.stop, () => (monitor = null));
+    return combineUnsubscribes(monitor.stop, () => {
+      monitor = null;
+    });
   }
 
   function runSession(session: ClassSession, lastSeenAt: string): void {
     store.setState({ ...store.getInitialState(), session });
-    running = {
+    runningSession = {
       identityCheck: startIdentityCheck(context, session, new Date(lastSeenAt)),
       stopMonitoring: runStoreEffect(
         store,
@@ -47,10 +49,10 @@ export async function startSessionService(
     };
   }
 
-  function stopRunning(): void {
-    running?.identityCheck.stop();
-    running?.stopMonitoring();
-    running = null;
+  function stopRunningSession(): void {
+    runningSession?.identityCheck.stop();
+    runningSession?.stopMonitoring();
+    runningSession = null;
   }
 
   function clearBrowsingData(): void {
@@ -60,7 +62,7 @@ export async function startSessionService(
   function endSession(removalReason: RemovalReason | null): void {
     const { session } = store.getState();
     if (!session) return;
-    stopRunning();
+    stopRunningSession();
     store.setState({ ...store.getInitialState(), removalReason });
     hub.signOut().catch((error) => reportError('session.signOut', error));
     clearBrowsingData();
@@ -74,8 +76,8 @@ export async function startSessionService(
     database.session.deleteRecord(CURRENT_RECORD_ID).catch((error) => reportError('session.delete', error));
   }
 
-  const saved = await database.session.readRecord(CURRENT_RECORD_ID);
-  if (saved) runSession(saved.session, saved.lastSeenAt);
+  const savedSession = await database.session.readRecord(CURRENT_RECORD_ID);
+  if (savedSession) runSession(savedSession.session, savedSession.lastSeenAt);
 
   void credentials.sendPendingLeaves();
 
@@ -90,8 +92,8 @@ export async function startSessionService(
     leaveClass: () => endSession(null),
     handleRemoval: endSession,
     dismissRemovalNotice: () => store.setState({ removalReason: null }),
-    confirmIdentity: () => running?.identityCheck.confirmIdentity(),
+    confirmIdentity: () => runningSession?.identityCheck.confirmIdentity(),
     resetConnection: () => monitor?.resetConnection(),
-    dispose: stopRunning,
+    dispose: stopRunningSession,
   };
 }

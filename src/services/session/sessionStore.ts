@@ -43,7 +43,11 @@ export function selectConnection({ connection }: SessionState): HubConnection | 
   return connection;
 }
 
-/** The connection, while both the server and the hub answer. */
+export function selectLastHeartbeatAt({ lastHeartbeatAt }: SessionState): number | null {
+  return lastHeartbeatAt;
+}
+
+/** The connection, while both the server and the hub are reachable. */
 export function selectLiveConnection({ connection, connectionState }: SessionState): HubConnection | null {
   return connectionState === 'connected' ? connection : null;
 }

@@ -17,12 +17,15 @@ export async function loadStudentStore<State extends object>(
     collection.deleteRecord(CURRENT_RECORD_ID).catch((error) => reportError('studentStore.delete', error));
   }
 
-  // The server holds the same data, so an unreadable copy must not prevent start-up.
-  const saved = await collection
+  // Only a cache or a draft is stored here, so a failed read must not prevent start-up.
+  const savedRecord = await collection
     .readRecord(CURRENT_RECORD_ID)
     .catch((error) => reportError('studentStore.load', error));
-  if (saved && saved.studentId === sessionStore.getState().session?.studentId) store.setState(saved.state);
-  else if (saved) deleteSavedState();
+  if (savedRecord && savedRecord.studentId === sessionStore.getState().session?.studentId) {
+    store.setState(savedRecord.state);
+  } else if (savedRecord) {
+    deleteSavedState();
+  }
 
   store.subscribe((state) => {
     const { session } = sessionStore.getState();

@@ -19,7 +19,7 @@ export interface DownloadQueue {
 /** Downloads the files whose status is `downloading`, one at a time and oldest first. */
 export function startDownloadQueue(context: ServiceContext, library: FileLibrary): DownloadQueue {
   const progressStore = createStore<DownloadProgress>(() => ({ fileId: null, bytesWritten: 0 }));
-  let running: { fileId: string; controller: AbortController } | null = null;
+  let runningDownload: { fileId: string; controller: AbortController } | null = null;
 
   function getQueuedFiles(): ReceivedFile[] {
     return library.store.getState().files.filter(({ status }) => status === 'downloading');
@@ -32,21 +32,21 @@ export function startDownloadQueue(context: ServiceContext, library: FileLibrary
   }
 
   async function runDownload(file: ReceivedFile): Promise<void> {
-    running = { fileId: file.id, controller: new AbortController() };
+    runningDownload = { fileId: file.id, controller: new AbortController() };
     progressStore.setState({ fileId: file.id, bytesWritten: 0 });
-    const failureReason = await downloadFile(context, file, running.controller, (bytesWritten) =>
+    const failureReason = await downloadFile(context, file, runningDownload.controller, (bytesWritten) =>
       progressStore.setState({ bytesWritten }),
     );
     progressStore.setState(progressStore.getInitialState());
     saveResult(file.id, failureReason);
-    running = null;
+    runningDownload = null;
     syncQueue();
   }
 
   function syncQueue(): void {
-    if (running) {
-      const isStillQueued = library.getFile(running.fileId)?.status === 'downloading';
-      if (!isStillQueued) running.controller.abort();
+    if (runningDownload) {
+      const isStillQueued = library.getFile(runningDownload.fileId)?.status === 'downloading';
+      if (!isStillQueued) runningDownload.controller.abort();
       return;
     }
     const oldestFile = getQueuedFiles().at(-1);

@@ -5,6 +5,7 @@ import { combineUnsubscribes, runStoreEffect, type Unsubscribe } from '@/utils/s
 import type { CommandService } from '../commands/commandService';
 import type { FileOffer } from '../commands/hubRequests';
 import type { ServiceContext } from '../serviceContext';
+import { selectLastHeartbeatAt } from '../session/sessionStore';
 import type { FileLibrary } from './fileLibrary';
 
 export interface OfferedTransfer extends TransferDocument {
@@ -35,8 +36,9 @@ export function listenToOffers(
     pendingTransferIds.add(transferId);
     try {
       const transfer = await connection.fetchTransfer(transferId);
-      if (sessionStore.getState().connection === connection)
+      if (sessionStore.getState().connection === connection) {
         onNewTransfer({ ...transfer, transferId, offeredAt });
+      }
     } catch (error) {
       failedTransferIds.add(transferId);
       reportError('transfers.fetch', error);
@@ -51,18 +53,20 @@ export function listenToOffers(
     const isSameTransfer = (item: DeletedTransfer): boolean =>
       item.classId === classId && item.transferId === transferId;
     const file = files.find(isSameTransfer);
+    const isDeleted = deletedTransfers.some(
+      (deletion) => isSameTransfer(deletion) && deletion.offeredAt >= offeredAt,
+    );
 
     if (file) {
-      if (file.status !== 'downloading')
+      if (file.status !== 'downloading') {
         commands.acknowledgeCommand(commandId, file.failureReason ?? 'file_saved');
+      }
       if (offeredAt > file.offeredAt) {
         library
           .updateFile(file.id, { offeredAt })
           .catch((error) => reportError('transfers.saveOffer', error));
       }
-    } else if (
-      deletedTransfers.some((deletion) => isSameTransfer(deletion) && deletion.offeredAt >= offeredAt)
-    ) {
+    } else if (isDeleted) {
       // With no ack so far, this student never had the file. The teacher can then offer it again.
       if (!commands.ackStatuses.has(commandId)) commands.acknowledgeCommand(commandId, 'download_failed');
     } else {
@@ -71,8 +75,9 @@ export function listenToOffers(
   }
 
   function syncOffers(): void {
-    if (library.store.getState().loadStatus === 'loaded')
+    if (library.store.getState().loadStatus === 'loaded') {
       commands.store.getState().fileOffers.forEach(syncOffer);
+    }
   }
 
   function retryFailedFetches(): void {
@@ -83,6 +88,6 @@ export function listenToOffers(
   return combineUnsubscribes(
     commands.store.subscribe(syncOffers),
     library.store.subscribe(syncOffers),
-    runStoreEffect(sessionStore, (state) => state.lastHeartbeatAt, retryFailedFetches),
+    runStoreEffect(sessionStore, selectLastHeartbeatAt, retryFailedFetches),
   );
 }

@@ -35,7 +35,7 @@ export function startTransferService(
   const toastStore = createStore<{ fileIds: string[] }>(() => ({ fileIds: [] }));
   const queue = startDownloadQueue(context, library);
 
-  function showInToast(fileId: string): void {
+  function addFileToToast(fileId: string): void {
     toastStore.setState(({ fileIds }) => ({ fileIds: union(fileIds, [fileId]) }));
   }
 
@@ -57,7 +57,7 @@ export function startTransferService(
       receivedAt: new Date().toISOString(),
     };
     library.addFile(file).catch((error) => reportError('transfers.addFile', error));
-    showInToast(id);
+    addFileToToast(id);
   }
 
   function requeueFile(fileId: string): void {
@@ -67,15 +67,16 @@ export function startTransferService(
   }
 
   /** A short outage fails a download without changing the connection state, so each heartbeat is a retry trigger. */
-  function retryAfterHeartbeats(classId: string): Unsubscribe {
+  function retryDownloadsOnHeartbeat(classId: string): Unsubscribe {
     const retryCounts = new Map<string, number>();
     return sessionStore.subscribe((state, previousState) => {
       if (state.connectionState !== 'connected') return retryCounts.clear();
       if (state.lastHeartbeatAt === previousState.lastHeartbeatAt) return;
       for (const file of library.store.getState().files) {
         const retryCount = retryCounts.get(file.id) ?? 0;
-        if (file.classId !== classId || !canRetryDownload(file) || retryCount >= MAX_AUTO_RETRY_COUNT)
+        if (file.classId !== classId || !canRetryDownload(file) || retryCount >= MAX_AUTO_RETRY_COUNT) {
           continue;
+        }
         retryCounts.set(file.id, retryCount + 1);
         requeueFile(file.id);
       }
@@ -84,7 +85,7 @@ export function startTransferService(
 
   function receiveFiles(session: ClassSession): Unsubscribe {
     return combineUnsubscribes(
-      retryAfterHeartbeats(session.classId),
+      retryDownloadsOnHeartbeat(session.classId),
       runStoreEffect(sessionStore, selectConnection, (connection) =>
         listenToOffers(context, {
           classId: session.classId,
@@ -106,7 +107,7 @@ export function startTransferService(
       const isInClass = file.classId === sessionStore.getState().session?.classId;
       invariant(isInClass, `The session is not in classId=${file.classId}`);
       requeueFile(file.id);
-      showInToast(file.id);
+      addFileToToast(file.id);
     },
     dismissToast,
     dispose: combineUnsubscribes(runStoreEffect(sessionStore, selectSession, receiveFiles), queue.dispose),
