@@ -31,6 +31,13 @@ export interface EmulatorAddress {
 
 export const TEST_EMULATORS: EmulatorAddress = { host: LOOPBACK_HOST, ports: TEST_PORTS };
 
+/** firebase-admin and @firebase/rules-unit-testing find the emulators through these variables. */
+export const TEST_EMULATOR_ENVIRONMENT = {
+  GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${TEST_PORTS.auth}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${TEST_PORTS.firestore}`,
+};
+
 /** Selects the emulators for the hub or preview page whose `location.port` is `pagePort`. */
 export function getPortsForPage(pagePort: string): Ports {
   return Object.values(DEV_PORTS).includes(Number(pagePort)) ? DEV_PORTS : TEST_PORTS;

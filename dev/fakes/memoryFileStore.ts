@@ -32,6 +32,8 @@ export function createMemoryFileStore(downloadBytes = fetchBytes): MemoryFileSto
       writeFile(destinationPath, bytes);
       contents.delete(sourcePath);
     },
-    deleteFile: async (localPath) => void contents.delete(localPath),
+    async deleteFile(localPath) {
+      contents.delete(localPath);
+    },
   };
 }

@@ -10,7 +10,11 @@ export function createMemoryStorage(): MemoryStorage {
     entries,
     getAllKeys: async () => [...entries.keys()],
     multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
-    setItem: async (key, value) => void entries.set(key, value),
-    removeItem: async (key) => void entries.delete(key),
+    async setItem(key, value) {
+      entries.set(key, value);
+    },
+    async removeItem(key) {
+      entries.delete(key);
+    },
   };
 }

@@ -3,7 +3,7 @@ import { RichEditor } from 'react-native-pell-rich-editor';
 import type { Unsubscribe } from '@/utils/subscriptions';
 import { addDomListener } from './domEvents';
 
-/** The members through which RichEditor talks to its web view. Its types omit them. */
+/** The members through which RichEditor exchanges messages with its web view. Its types omit them. */
 interface WebViewBridge {
   setRef(webView: { postMessage(message: string): void }): void;
   onMessage(event: { nativeEvent: { data: unknown } }): void;
@@ -17,8 +17,9 @@ export class PreviewRichEditor extends RichEditor {
   private readonly connectFrame = (frame: HTMLIFrameElement): Unsubscribe => {
     this.bridge.setRef({ postMessage: (message) => frame.contentWindow?.postMessage(message, '*') });
     return addDomListener(window, 'message', (event) => {
-      if (event instanceof MessageEvent && event.source === frame.contentWindow)
+      if (event instanceof MessageEvent && event.source === frame.contentWindow) {
         this.bridge.onMessage({ nativeEvent: event });
+      }
     });
   };
 

@@ -15,7 +15,9 @@ function emulateFontScale(fontScale: number): void {
     #root, input, textarea { text-size-adjust: ${fontScale * 100}% }
     ${FIXED_SIZE_TEXT_SELECTOR} { text-size-adjust: 100% }`);
   Dimensions.get('window').fontScale = fontScale;
-  Dimensions.addEventListener('change', ({ window }) => (window.fontScale = fontScale));
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = fontScale;
+  });
 }
 
 /** Keyboard focus stands in for the screen reader's. */

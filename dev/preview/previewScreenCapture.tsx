@@ -20,7 +20,9 @@ export function createPreviewScreenCapture(): ScreenCapture {
   let startedAt = 0;
   let isPaused = false;
   canvas.style.width = '100%';
-  canvas.addEventListener('click', () => (isPaused = !isPaused));
+  canvas.addEventListener('click', () => {
+    isPaused = !isPaused;
+  });
 
   function requestSystemConsent(): Promise<CaptureStartResult> {
     return new Promise((resolve, reject) => {

@@ -1,7 +1,7 @@
 // Usage: npm run emulators:exec -- "<command>"
 import path from 'node:path';
 import concurrently from 'concurrently';
-import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, TEST_EMULATORS, TEST_PORTS } from '@dev/emulators/ports';
+import { LOOPBACK_HOST, TEST_EMULATOR_ENVIRONMENT, TEST_EMULATORS, TEST_PORTS } from '@dev/emulators/ports';
 import { prepareBackendServers } from './backendServers';
 import { seedHubClass } from './seed';
 import { OFFLINE_ENVIRONMENT, runScript, runWithServers, stopProcesses, waitForExit } from './supervisor';
@@ -10,17 +10,10 @@ import { warmUpFunctions } from './warmUp';
 const OUTPUT_DIRECTORY = 'build/test-servers';
 const INTERRUPTED_EXIT_CODE = 130;
 
-/** firebase-admin and @firebase/rules-unit-testing find the emulators through these variables. */
-const EMULATOR_ENVIRONMENT = {
-  GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
-  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${TEST_PORTS.auth}`,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${TEST_PORTS.firestore}`,
-};
-
 /** Resolves with the exit code of `command`, to which `commandArguments` are appended with shell quoting. */
 async function runCommand(command: string, commandArguments: string[], signal: AbortSignal): Promise<number> {
   const processes = concurrently(
-    [{ command: `${command} {@}`, env: { ...OFFLINE_ENVIRONMENT, ...EMULATOR_ENVIRONMENT } }],
+    [{ command: `${command} {@}`, env: { ...OFFLINE_ENVIRONMENT, ...TEST_EMULATOR_ENVIRONMENT } }],
     { raw: true, additionalArguments: commandArguments },
   );
   signal.addEventListener('abort', () => stopProcesses(processes));

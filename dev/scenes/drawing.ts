@@ -19,7 +19,7 @@ export interface TextStyle {
   align?: CanvasTextAlign;
 }
 
-/** Draws `lines` downwards from `top`, each centred in its line box. */
+/** Draws `lines` downwards from `top`, each centered in its line box. */
 export function drawLines(
   context: SceneContext,
   lines: string[],

@@ -125,8 +125,9 @@ function drawQuestion(context: SceneContext, { lines, top, answerBox }: Question
   const { x, y, width, height } = answerBox;
   drawLines(context, lines, x, top, QUESTION_STYLE);
   context.fillStyle = '#d5dce5';
-  for (let offset = RULE_SPACING; offset < height; offset += RULE_SPACING)
+  for (let offset = RULE_SPACING; offset < height; offset += RULE_SPACING) {
     context.fillRect(x, y + offset, width, 1);
+  }
   context.strokeStyle = '#8a94a0';
   context.lineWidth = 1;
   context.strokeRect(x + 0.5, y + 0.5, width - 1, height - 1);

@@ -14,7 +14,7 @@ function getVmin({ width, height }: Viewport): number {
 }
 
 function drawBackground(context: SceneContext, viewport: Viewport, hue: number): void {
-  // A 135 degree gradient that reaches its end colour at the bottom right corner.
+  // A 135 degree gradient that reaches its end color at the bottom right corner.
   const extent = (viewport.width + viewport.height - CONTENT_TOP) / 2;
   const gradient = context.createLinearGradient(0, CONTENT_TOP, extent, CONTENT_TOP + extent);
   gradient.addColorStop(0, '#fff');

@@ -9,6 +9,8 @@ import {
   type Unsubscribe,
 } from 'firebase/firestore';
 import type { ZodType } from 'zod';
+import type { WithId } from '@/hub/hubClient';
+import { combineUnsubscribes } from '@/utils/subscriptions';
 import { ackSchema, commandSchema, type Ack, type HubCommand } from '@protocol/commands';
 import {
   hubPresenceSchema,
@@ -24,8 +26,6 @@ import {
 } from '@protocol/documents';
 import { chunkSchema, type ChunkDocument } from '@protocol/frames';
 import { getChunksPath, getCollectionPath, getHubPresencePath, type ClassCollection } from '@protocol/paths';
-
-export type WithId<Data> = Data & { id: string };
 
 export interface RosterEntry {
   studentId: string;
@@ -92,22 +92,16 @@ export function createClassObserver(
       );
     }
 
-    const unsubscribeStudents = observeQuery(getCollection('students'), studentSchema, (documents) => {
-      students = documents;
-      emitRoster();
-    });
-    const unsubscribeMemberships = observeQuery(
-      getCollection('memberships'),
-      membershipSchema,
-      (documents) => {
+    return combineUnsubscribes(
+      observeQuery(getCollection('students'), studentSchema, (documents) => {
+        students = documents;
+        emitRoster();
+      }),
+      observeQuery(getCollection('memberships'), membershipSchema, (documents) => {
         statusById = new Map(documents.map(({ id, status }) => [id, status]));
         emitRoster();
-      },
+      }),
     );
-    return () => {
-      unsubscribeStudents();
-      unsubscribeMemberships();
-    };
   }
 
   function waitForMembershipEnd(studentId: string): Promise<void> {

@@ -1,7 +1,8 @@
+import type { WithId } from '@/hub/hubClient';
 import type { Ack, AckStatus, HubCommand } from '@protocol/commands';
 import type { LinkDocument, MessageDocument, TransferDocument } from '@protocol/documents';
 import { HEARTBEAT_INTERVAL_MS, MAX_MISSED_HEARTBEAT_COUNT } from '@protocol/limits';
-import type { RosterEntry, WithId } from './classObserver';
+import type { RosterEntry } from './classObserver';
 import type { CaptureRequest } from './commandWriter';
 
 /** The documents of one class, as the teacher observes them. */

@@ -10,7 +10,7 @@ export interface HubState extends ClassState {
   isRunning: boolean;
 }
 
-/** The hub's behaviour on top of TeacherClient. It keeps at most one presentation or demo open. */
+/** The hub's behavior on top of TeacherClient. It keeps at most one presentation or demo open. */
 export interface HubController {
   store: StoreApi<HubState>;
   /** Stops every open request, then starts the presence heartbeat. */

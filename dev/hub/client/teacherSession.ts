@@ -3,13 +3,13 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 import { collection, getDocsFromServer, getDoc, doc, query, where, type Firestore } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import type { FirebaseStorage } from 'firebase/storage';
-import { z } from 'zod';
 import { createEmulatorClient } from '@dev/emulators/emulatorClient';
 import type { EmulatorAddress } from '@dev/emulators/ports';
 import type { TeacherAccount } from '@dev/emulators/teacherAccount';
 import type { CallableInput, CallableName, CallableOutput } from '@protocol/callables';
 import type { ClassCode } from '@protocol/classCode';
-import { getClassPath } from '@protocol/paths';
+import { classSchema, joinCodeDocumentSchema } from '@protocol/documents';
+import { getClassPath, JOIN_CODES_PATH } from '@protocol/paths';
 
 export interface TeacherClass extends ClassCode {
   className: string;
@@ -27,9 +27,6 @@ export interface TeacherSession {
   listClasses(): Promise<TeacherClass[]>;
   dispose(): Promise<void>;
 }
-
-const joinCodeDocumentSchema = z.object({ classId: z.string() });
-const classDocumentSchema = z.object({ name: z.string(), hubHost: z.string(), hubPort: z.int() });
 
 export async function signInTeacher(
   address: EmulatorAddress,
@@ -52,7 +49,7 @@ export async function signInTeacher(
 
   async function readClass(classId: string, joinCode: string): Promise<TeacherClass> {
     const snapshot = await getDoc(doc(firestore, getClassPath(classId)));
-    const { name, hubHost, hubPort } = classDocumentSchema.parse(snapshot.data());
+    const { name, hubHost, hubPort } = classSchema.parse(snapshot.data());
     return { classId, joinCode, className: name, hubHost, hubPort };
   }
 
@@ -66,7 +63,7 @@ export async function signInTeacher(
     },
     async listClasses() {
       const { docs } = await getDocsFromServer(
-        query(collection(firestore, 'joinCodes'), where('teacherId', '==', account.teacherId)),
+        query(collection(firestore, JOIN_CODES_PATH), where('teacherId', '==', account.teacherId)),
       );
       return Promise.all(
         docs.map((snapshot) => readClass(joinCodeDocumentSchema.parse(snapshot.data()).classId, snapshot.id)),

@@ -7,7 +7,7 @@ import { signInTeacher } from '../client/teacherSession';
 import { createSimulation, type Simulation } from '../simulation/simulation';
 import { showError } from './errorStore';
 
-export interface HubConnection {
+export interface ConnectedHub {
   address: EmulatorAddress;
   teacher: TeacherClient;
   controller: HubController;
@@ -25,7 +25,7 @@ function showSyncError(error: unknown): void {
 }
 
 /** Opens the class of the seeded teacher, or of the teacher whose id is in the query parameter `teacher`. */
-export async function connectHub(pageUrl: URL): Promise<HubConnection> {
+export async function connectHub(pageUrl: URL): Promise<ConnectedHub> {
   const address = { host: pageUrl.hostname, ports: getPortsForPage(pageUrl.port) };
   const teacherId = pageUrl.searchParams.get('teacher') ?? HUB_TEACHER_ID;
   const session = await signInTeacher(address, getTeacherAccount(teacherId));

@@ -1,15 +1,16 @@
+import { invariant } from 'es-toolkit';
 import { createContext, use, useState } from 'react';
 import { useStore } from 'zustand';
 import type { HubState } from '../client/hubController';
-import type { HubConnection } from './connectHub';
+import type { ConnectedHub } from './connectHub';
 import { showError } from './errorStore';
 
-export const HubContext = createContext<HubConnection | null>(null);
+export const HubContext = createContext<ConnectedHub | null>(null);
 
-export function useHub(): HubConnection {
-  const connection = use(HubContext);
-  if (!connection) throw new Error('useHub() requires a HubContext provider.');
-  return connection;
+export function useHub(): ConnectedHub {
+  const hub = use(HubContext);
+  invariant(hub, 'useHub() requires a HubContext provider.');
+  return hub;
 }
 
 export function useHubState(): HubState {

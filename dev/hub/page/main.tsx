@@ -14,9 +14,9 @@ root.render(
 );
 
 connectHub(new URL(location.href)).then(
-  (connection) =>
+  (hub) =>
     root.render(
-      <HubContext value={connection}>
+      <HubContext value={hub}>
         <HubPage />
       </HubContext>,
     ),

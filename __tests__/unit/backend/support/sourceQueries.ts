@@ -4,7 +4,7 @@ import ts from 'typescript';
 
 const CLIENT_DIRECTORIES = ['src/hub', 'dev/hub'];
 const COLLECTION_PATTERN =
-  /acks|chunks|classes|commands|joinCodes|links|memberships|messages|students|transfers/i;
+  /acks|chunks|classes|commands|join_?codes|links|memberships|messages|students|transfers/i;
 const WHERE_PATTERN = /where\(\s*'(\w+)',\s*'([^']+)'/g;
 const ORDER_BY_PATTERN = /orderBy\(\s*'(\w+)'(, 'desc')?/g;
 const EQUALITY_OPERATORS = ['==', 'in'];

@@ -8,7 +8,7 @@ import { Notice } from '../components/Notice';
 import { Panel } from '../components/Panel';
 import { useAction, useHub, useHubState } from '../hooks';
 
-function formatSize(sizeBytes: number): string {
+function formatMegabytes(sizeBytes: number): string {
   return `${(sizeBytes / 1024 / 1024).toFixed(1)} MB`;
 }
 
@@ -24,7 +24,7 @@ function OfferRow({ commandId, transfer }: { commandId: string; transfer: Transf
   return (
     <li aria-label={transfer.fileName}>
       <strong>{transfer.fileName}</strong>
-      <p className="secondary">{`${formatSize(transfer.sizeBytes)}・${savedCount} / ${recipients.length} 人已儲存`}</p>
+      <p className="secondary">{`${formatMegabytes(transfer.sizeBytes)}・${savedCount} / ${recipients.length} 人已儲存`}</p>
       <div className="pill-row">
         {recipients.map(({ studentId, name, status }) => (
           <AckPill key={studentId} studentName={name} status={status} />
@@ -40,8 +40,8 @@ export function FilesPanel(): ReactElement {
   const [oversizedFileName, setOversizedFileName] = useState<string>();
   const [isUploading, runUpload] = useAction('檔案沒有送出，請再試一次。');
   const offers = commands.flatMap(({ id, type, payload }) => {
-    const transfer =
-      type === 'file_offer' && transfers.find((candidate) => candidate.id === payload.transferId);
+    if (type !== 'file_offer') return [];
+    const transfer = transfers.find((candidate) => candidate.id === payload.transferId);
     return transfer ? [{ commandId: id, transfer }] : [];
   });
 
@@ -73,7 +73,7 @@ export function FilesPanel(): ReactElement {
         <p
           className="field-error"
           role="alert"
-        >{`「${oversizedFileName}」超過 ${formatSize(MAX_FILE_SIZE_BYTES)}，請重新選擇檔案。`}</p>
+        >{`「${oversizedFileName}」超過 ${formatMegabytes(MAX_FILE_SIZE_BYTES)}，請重新選擇檔案。`}</p>
       )}
       <label className="button tinted file-picker">
         <ArrowUpTrayIcon />

@@ -1,7 +1,6 @@
 import { ChatBubbleLeftRightIcon, PaperAirplaneIcon } from '@heroicons/react/24/outline';
-import { format } from 'date-fns';
-import { zhTW } from 'date-fns/locale/zh-TW';
 import { useState, type ReactElement } from 'react';
+import { formatTimeOfDay } from '@/utils/formatting';
 import { MAX_MESSAGE_LENGTH } from '@protocol/limits';
 import { hasVisibleCharacter } from '@protocol/text';
 import { getActiveStudents } from '../../client/classState';
@@ -21,7 +20,7 @@ function MessageLog(): ReactElement {
           <li key={id} className={`message ${sender}`}>
             <span className="secondary">
               {sender === 'teacher' && '回覆 '}
-              {nameById.get(studentId)}・{format(sentAt, 'a h:mm', { locale: zhTW })}
+              {nameById.get(studentId)}・{formatTimeOfDay(new Date(sentAt).toISOString())}
             </span>
             <p>{text}</p>
           </li>
@@ -81,7 +80,7 @@ function ReplyForm(): ReactElement | null {
         value={text}
         onChange={(event) => {
           setText(event.target.value);
-          // Fixes the recipient, so that another student's message does not redirect the draft.
+          // Stores recipientId, so that another student's message does not redirect the draft.
           setSelectedId(recipientId);
         }}
       />

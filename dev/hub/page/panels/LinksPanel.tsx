@@ -18,6 +18,11 @@ export function LinksPanel(): ReactElement {
     runPublish(() => teacher.publishLinks(nextLinks));
   }
 
+  function moveLinkUp(link: LinkInput, index: number): void {
+    const otherLinks: LinkInput[] = links.toSpliced(index, 1);
+    publishLinks(otherLinks.toSpliced(index - 1, 0, link));
+  }
+
   async function addLink(): Promise<void> {
     await teacher.publishLinks([...links, { title: title.trim(), url }]);
     setTitle('');
@@ -39,7 +44,7 @@ export function LinksPanel(): ReactElement {
                   icon={ArrowUpIcon}
                   label={`上移${link.title}`}
                   disabled={isPublishing}
-                  onClick={() => publishLinks(links.toSpliced(index, 1).toSpliced(index - 1, 0, link))}
+                  onClick={() => moveLinkUp(link, index)}
                 />
               )}
               <IconButton
