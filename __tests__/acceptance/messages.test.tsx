@@ -7,7 +7,7 @@ import { pressButton, typeText } from '@tests/support/renderApp';
 describe('acceptance check 10: offline messaging', () => {
   it.each([
     { outage: 'the hub is stopped', startOutage: ({ teacher }) => teacher.stopPresence() },
-    { outage: 'connections are reset', startOutage: ({ network }) => network.cutConnections() },
+    { outage: 'connections are reset', startOutage: ({ network }) => network.resetConnections() },
     { outage: 'connections stall', startOutage: ({ network }) => network.stallConnections() },
   ])('disables sending while $outage, and reconnects afterwards without a tap', async ({ startOutage }) => {
     const network = await startFaultyNetwork(TEST_PORTS.firestore);

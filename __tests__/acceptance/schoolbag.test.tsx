@@ -47,7 +47,7 @@ describe('acceptance check 9: file receipt', () => {
 
   it('stores identical bytes on the retry of a response that ended at 3 MB', async () => {
     const { teacher, device, network, getAckStatuses } = await joinBehindStorageProxy();
-    network.cutAfterBytes(3 * MEGABYTE);
+    network.resetAfterBytes(3 * MEGABYTE);
     await teacher.sendFile(PDF_FILE);
     await waitFor(() => expect(getAckStatuses()).toEqual(['download_failed']));
 

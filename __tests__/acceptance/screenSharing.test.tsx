@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderEmulatorApp, renderJoinedApp } from '@tests/support/emulatorApp';
-import { startEmulatorClass, trackLatest } from '@tests/support/emulatorClass';
+import { startEmulatorClass, trackLatestItems } from '@tests/support/emulatorClass';
 import { getChunkImages } from '@tests/support/watchQueries';
 import { joinByQrCode, pressButton } from '@tests/support/renderApp';
 
@@ -11,7 +11,7 @@ async function acceptCapture() {
 }
 
 function trackChunks(teacher, { studentId }) {
-  return trackLatest((listener) => teacher.observeChunks(studentId, listener));
+  return trackLatestItems((listener) => teacher.observeChunks(studentId, listener));
 }
 
 describe('acceptance check 5: presenter capture', () => {

@@ -52,7 +52,7 @@ it('returns to the Join screen with a notice after a kick', async () => {
   expect(await screen.findByText('老師已將你移出課堂')).toBeOnTheScreen();
 });
 
-it('says that the name moved to another tablet when it was taken over while the app was closed', async () => {
+it('shows the replaced notice when the membership was replaced while the app was closed', async () => {
   const { view, device, classId, student } = await renderJoinedApp();
   view.unmount();
   await updateDoc(doc(createOwnerFirestore(), `classes/${classId}/memberships/${student.studentId}`), {

@@ -1,6 +1,6 @@
 import {
   acceptCapture,
-  cutNetwork,
+  disconnectNetwork,
   getField,
   getSiteHeading,
   getText,
@@ -81,7 +81,7 @@ test('a whole lesson leaves its notes and files in the schoolbag', async ({
   });
 
   await test.step('lose the network and reconnect', async () => {
-    await cutNetwork(page);
+    await disconnectNetwork(page);
     await page.context().setOffline(false);
     await expect(getText(page, '已連線')).toBeVisible();
   });

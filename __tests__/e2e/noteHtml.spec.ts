@@ -13,7 +13,9 @@ function createActiveHtml(baseUrl: string) {
 /** Returns an array that receives each log line and request that the HTML causes. */
 function recordSideEffects(page: Page) {
   const sideEffects: string[] = [];
-  const recordEffect = (text: string) => text.includes('embedded') && sideEffects.push(text);
+  function recordEffect(text: string) {
+    if (text.includes('embedded')) sideEffects.push(text);
+  }
   page.on('console', (message) => recordEffect(message.text()));
   page.on('request', (request) => recordEffect(request.url()));
   return sideEffects;

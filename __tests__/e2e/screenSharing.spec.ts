@@ -23,9 +23,11 @@ test('shows the moving screen of the presenter to a classmate', async ({ classma
   const distinctFrames = new Set<string>();
 
   await expect
-    .poll(
-      async () => distinctFrames.add((await getRelayedFrame(watcher).screenshot()).toString('base64')).size,
-    )
+    .poll(async () => {
+      const screenshot = await getRelayedFrame(watcher).screenshot();
+      distinctFrames.add(screenshot.toString('base64'));
+      return distinctFrames.size;
+    })
     .toBeGreaterThanOrEqual(3);
 });
 

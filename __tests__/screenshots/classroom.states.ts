@@ -1,6 +1,6 @@
 import {
   acceptCapture,
-  cutNetwork,
+  disconnectNetwork,
   findStudent,
   joinClass,
   pressButton,
@@ -24,7 +24,7 @@ test('a new lesson and its connection', async ({ page, previewUrl, testClass, ca
   await captureState('classroom-leave-confirmation', '要離開課堂嗎？');
   await pressButton(page, '取消');
 
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await captureState('classroom-reconnecting', '重新連線中…');
 
   await page.clock.fastForward('02:00');

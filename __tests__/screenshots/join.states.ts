@@ -6,7 +6,7 @@ import {
   scanCode,
   submitName,
 } from '@tests/e2e/support/actions';
-import { getPastTime, seedRecords } from '@tests/e2e/support/sampleData';
+import { getPastDateTime, seedRecords } from '@tests/e2e/support/sampleData';
 import { KEYBOARD_VIEWPORTS, MAIN_SCREEN_VIEWPORTS, suspendTimeouts, test } from './support/capture';
 import { failFunction, refuseFunction, stallFunction } from './support/routes';
 
@@ -47,7 +47,15 @@ test('recent classes and removal', async ({ page, previewUrl, testClass, capture
   const recentClasses = ['七年甲班 國文', '七年甲班 自然'].map((className, index) => {
     const { hubHost, hubPort, joinCode } = testClass;
     const classId = `class-${index}`;
-    return { id: classId, classId, className, hubHost, hubPort, joinCode, joinedAt: getPastTime(index + 1) };
+    return {
+      id: classId,
+      classId,
+      className,
+      hubHost,
+      hubPort,
+      joinCode,
+      joinedAt: getPastDateTime(index + 1),
+    };
   });
   await seedRecords(page, 'recentClasses', recentClasses);
   await page.goto(previewUrl);

@@ -1,5 +1,5 @@
 import {
-  cutNetwork,
+  disconnectNetwork,
   findStudent,
   getField,
   joinClass,
@@ -33,7 +33,7 @@ test('a thread', async ({ page, testClass, captureState }) => {
   await page.clock.runFor('00:02');
   await page.context().setOffline(true);
   await pressButton(page, '我做完了');
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await captureState('messages-offline-failed', '沒有傳出去');
 });
 

@@ -20,11 +20,11 @@ export function renderEmulatorApp({ device = createFakeDevice(), ...clientOption
 }
 
 export async function renderJoinedApp(options) {
-  const classroom = await startEmulatorClass();
+  const emulatorClass = await startEmulatorClass();
   const app = await renderEmulatorApp(options);
-  await joinByQrCode(classroom.qrText);
-  await waitFor(() => expect(classroom.getRoster()).toHaveLength(1));
-  return { ...app, ...classroom, student: classroom.getRoster()[0] };
+  await joinByQrCode(emulatorClass.qrText);
+  await waitFor(() => expect(emulatorClass.getRoster()).toHaveLength(1));
+  return { ...app, ...emulatorClass, student: emulatorClass.getRoster()[0] };
 }
 
 /** The new launch sees only what was stored before the call, because a force-quit runs no unmount code. */

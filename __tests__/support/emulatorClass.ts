@@ -5,22 +5,24 @@ import { LOOPBACK_HOST, TEST_PORTS } from '@dev/emulators/ports';
 import { createTestClass } from '@dev/hub/testClass';
 import { addCleanup } from './cleanup';
 
-/** Returns a function that gives the latest list that `observe` delivered. */
-export function trackLatest(observe) {
+/** Returns a getter for the latest list that `observe` delivered. */
+export function trackLatestItems(observe) {
   let latestItems = [];
-  observe((items) => (latestItems = items));
+  observe((items) => {
+    latestItems = items;
+  });
   return () => latestItems;
 }
 
-/** A new class on the emulators, with what its hub sees. */
+/** Creates a class on the emulators, with getters for the documents that its teacher observes. */
 export async function startEmulatorClass() {
   const testClass = await createTestClass();
   addCleanup(testClass.dispose);
-  const getAcks = trackLatest(testClass.teacher.observeAcks);
+  const getAcks = trackLatestItems(testClass.teacher.observeAcks);
   return {
     ...testClass,
-    getRoster: trackLatest(testClass.teacher.observeRoster),
-    getMessages: trackLatest(testClass.teacher.observeMessages),
+    getRoster: trackLatestItems(testClass.teacher.observeRoster),
+    getMessages: trackLatestItems(testClass.teacher.observeMessages),
     getAckStatuses: () => getAcks().map(({ status }) => status),
   };
 }

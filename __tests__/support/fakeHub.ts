@@ -39,8 +39,9 @@ export function createFakeHub() {
 
   function createCallable(handler) {
     return jest.fn(async (request) => {
-      if (!server.getState().isNetworkUp)
+      if (!server.getState().isNetworkUp) {
         throw Object.assign(new Error('No network'), { code: 'functions/internal' });
+      }
       return handler(request);
     });
   }
@@ -48,16 +49,21 @@ export function createFakeHub() {
   const client = {
     findClass: createCallable(() => TEST_CLASS),
     joinClass: createCallable(({ joinSecret: studentId }) => {
-      if ((server.getState().membershipStatuses[studentId] ?? 'active') !== 'active')
+      if ((server.getState().membershipStatuses[studentId] ?? 'active') !== 'active') {
         throw createRefusal('membership_ended');
+      }
       setEntry('membershipStatuses', studentId, 'active');
       return { studentId, token: studentId };
     }),
     leaveClass: createCallable(({ joinSecret: studentId }) =>
       setEntry('membershipStatuses', studentId, 'left'),
     ),
-    signIn: async (token) => void (signedInStudentId = token),
-    signOut: async () => void (signedInStudentId = null),
+    async signIn(token) {
+      signedInStudentId = token;
+    },
+    async signOut() {
+      signedInStudentId = null;
+    },
     getSignedInStudentId: jest.fn(async () => signedInStudentId),
     getDownloadUrl: createCallable((storagePath) => storagePath),
     openConnection(options) {
@@ -95,7 +101,7 @@ export function createFakeHub() {
     sendCommand,
     startPresence,
     stopPresence,
-    cutNetwork: () => server.setState({ isNetworkUp: false }),
+    disconnectNetwork: () => server.setState({ isNetworkUp: false }),
     restoreNetwork: () => server.setState({ isNetworkUp: true }),
     setMembershipStatus: (status) => setEntry('membershipStatuses', signedInStudentId, status),
     getAckStatus: (commandId) =>

@@ -6,11 +6,17 @@ export function createFakeHubConnection(server, { studentId, onPermissionDenied,
     return server.getState().isNetworkUp && !connection.isClosed && !connection.isStalled;
   }
 
-  async function runOnServer(operation) {
-    await new Promise((resolve) => {
-      if (isReachable()) resolve();
-      else server.subscribe(() => isReachable() && resolve());
+  function waitUntilReachable() {
+    if (isReachable()) return Promise.resolve();
+    return new Promise((resolve) => {
+      server.subscribe(() => {
+        if (isReachable()) resolve();
+      });
     });
+  }
+
+  async function runOnServer(operation) {
+    await waitUntilReachable();
     return operation(server.getState());
   }
 
@@ -35,14 +41,15 @@ export function createFakeHubConnection(server, { studentId, onPermissionDenied,
     const { messages } = server.getState();
     if (messages.some((message) => message.id === id)) return;
     const lastSentAt = messages.findLast(({ sender }) => sender === 'student')?.sentAt ?? -Infinity;
-    if (Date.now() - lastSentAt < 2_000)
+    if (Date.now() - lastSentAt < 2_000) {
       throw Object.assign(new Error('Rate limit'), { code: 'permission-denied' });
+    }
     server.setState({
       messages: [...messages, { id, text, studentId, sender: 'student', sentAt: Date.now() }],
     });
   }
 
-  function filterOwn(documents) {
+  function filterOwnDocuments(documents) {
     return documents.filter((document) => document.studentId === studentId);
   }
 
@@ -52,7 +59,9 @@ export function createFakeHubConnection(server, { studentId, onPermissionDenied,
     isStalled: server.getState().areNewConnectionsStalled,
     failListener: onListenerFailed,
     denyPermission: onPermissionDenied,
-    close: () => void (connection.isClosed = true),
+    close() {
+      connection.isClosed = true;
+    },
     sendHeartbeat: jest.fn(() => runOnServer(() => Date.now())),
     listenToHub(onValue, onUnreachable) {
       if (!server.getState().isNetworkUp) onUnreachable();
@@ -63,7 +72,7 @@ export function createFakeHubConnection(server, { studentId, onPermissionDenied,
     listenToAcks: (onValue) =>
       listenToServer(
         (state) => state.acks,
-        (acks) => onValue(filterOwn(acks)),
+        (acks) => onValue(filterOwnDocuments(acks)),
       ),
     writeAck: (commandId, status) => appendOnServer('acks', { commandId, studentId, status }),
     writeChunks: jest.fn((chunks) => appendOnServer('chunkBatches', chunks)),
@@ -76,7 +85,7 @@ export function createFakeHubConnection(server, { studentId, onPermissionDenied,
     listenToMessages: (messageCount, onValue) =>
       listenToServer(
         (state) => state.messages,
-        (messages) => onValue(filterOwn(messages).slice(-messageCount).reverse()),
+        (messages) => onValue(filterOwnDocuments(messages).slice(-messageCount).reverse()),
       ),
     listenToLinks: (onValue) => listenToServer((state) => state.links, onValue),
     fetchTransfer: (transferId) => runOnServer((state) => state.transfers[transferId]),

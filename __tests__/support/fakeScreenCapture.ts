@@ -55,8 +55,12 @@ export function createFakeScreenCapture({
       settleStart(result);
       settleStart = null;
     },
-    changeScreen: () => void (screenVersion += 1),
-    rotateScreen: () => void (screenSize = { width: screenSize.height, height: screenSize.width }),
+    changeScreen() {
+      screenVersion += 1;
+    },
+    rotateScreen() {
+      screenSize = { width: screenSize.height, height: screenSize.width };
+    },
     endFromSystem() {
       if (!screenCapture.isCapturing) return;
       screenCapture.isCapturing = false;

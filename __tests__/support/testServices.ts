@@ -28,7 +28,7 @@ export async function startJoinedServices(options) {
   return services;
 }
 
-/** A force-quit and a new launch on the same device. */
+/** Simulates a relaunch: disposes the services and starts new ones with the same `hub` and `device`. */
 export function restartServices({ dispose, hub, device }) {
   dispose();
   return startTestServices({ hub, device });

@@ -15,13 +15,16 @@ afterEach(() => testClass.dispose());
 
 /** Resolves with the first observed list in which an item satisfies `predicate`. */
 function waitForItem(observeItems, predicate = () => true) {
-  return new Promise((resolve) => observeItems((items) => items.some(predicate) && resolve(items)));
+  return new Promise((resolve) => {
+    observeItems((items) => {
+      if (items.some(predicate)) resolve(items);
+    });
+  });
 }
 
-function waitForCommand(expectedType) {
-  return waitForItem(teacher.observeCommands, ({ type }) => type === expectedType).then((commands) =>
-    commands.find(({ type }) => type === expectedType),
-  );
+async function waitForCommand(expectedType) {
+  const commands = await waitForItem(teacher.observeCommands, ({ type }) => type === expectedType);
+  return commands.find(({ type }) => type === expectedType);
 }
 
 async function joinStudent() {
@@ -32,7 +35,7 @@ async function joinStudent() {
 }
 
 describe('createTestClass', () => {
-  it('gives a QR text with which findClass finds the class', async () => {
+  it('returns a qrText with which findClass finds the class', async () => {
     const { classId, joinCode } = parseClassCode(testClass.qrText);
 
     const foundClass = await testClass.session.callFunction('findClass', { classId, joinCode });

@@ -18,7 +18,7 @@ function leaveClass() {
 
 async function kickStudent() {
   await testClass.teacher.kickStudent(student.studentId);
-  await testClass.waitForMembershipEnd(student.studentId);
+  await testClass.teacher.waitForMembershipEnd(student.studentId);
 }
 
 async function takeOverName() {
@@ -88,7 +88,7 @@ describe('a late or repeated leaveClass', () => {
 });
 
 describe('leaveClass without a membership', () => {
-  it('makes the joinClass that it overtook fail with membership_ended', async () => {
+  it('makes a later joinClass with its joinSecret fail with membership_ended', async () => {
     const joinSecret = randomUUID();
 
     await testClass.leaveClass(joinSecret);

@@ -10,7 +10,7 @@ beforeEach(async () => {
   testClass = await createClassFixture();
 });
 
-describe.each(['createClass', 'rotateJoinCode'])('authorisation of %s', (functionName) => {
+describe.each(['createClass', 'rotateJoinCode'])('authorization of %s', (functionName) => {
   it('refuses a signed-out caller', async () => {
     const call = callFunction(functionName, { ...CLASS_REQUEST, classId: testClass.classId });
 
@@ -37,7 +37,7 @@ describe('createClass', () => {
     expect(joinCode).toMatch(/^\d{6}$/);
   });
 
-  it("adds the class to the caller's classes, with a normalised name and host", async () => {
+  it("adds the class to the caller's classes, with a normalized name and host", async () => {
     const { classId, joinCode } = await createClass({
       name: ' 八年乙班 ',
       hubHost: 'LocalHost',

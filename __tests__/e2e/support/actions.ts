@@ -46,7 +46,7 @@ export async function acceptCapture(page: Page) {
 }
 
 /** Requires `page.clock.install()` before the page loads. */
-export async function cutNetwork(page: Page) {
+export async function disconnectNetwork(page: Page) {
   await page.context().setOffline(true);
   await page.clock.runFor('00:25');
   await waitForText(page, '重新連線中…');

@@ -45,7 +45,7 @@ export async function shareSolidColors(presenter: Page, colors: string[]) {
 }
 
 export function countDarkPixels(pixels: Buffer) {
-  return pixels.reduce((count, value) => count + Number(value < 200), 0);
+  return pixels.filter((value) => value < 200).length;
 }
 
 /** Returns an array that receives the brightness of `region` in each frame that Chromium paints from now on. */

@@ -10,12 +10,12 @@ export const SAMPLE_LINKS = [
   { title: '國語辭典', url: 'https://dictionary.school.example/' },
 ];
 
-export function getPastTime(dayCount: number) {
+export function getPastDateTime(dayCount: number) {
   return subMinutes(subDays(Date.now(), dayCount), 5).toISOString();
 }
 
 export function createNote(title: string, bodyHtml: string, ageDays = 0, classId = 'earlier-class') {
-  const time = getPastTime(ageDays);
+  const time = getPastDateTime(ageDays);
   const id = crypto.randomUUID();
   return { id, classId, className: '七年甲班 數學', title, bodyHtml, createdAt: time, updatedAt: time };
 }
@@ -51,8 +51,8 @@ function createFileRecord(fileName: string, sizeBytes: number, ageDays: number) 
     status: 'done',
     failureReason: null,
     isOpened: true,
-    offeredAt: getPastTime(ageDays),
-    receivedAt: getPastTime(ageDays),
+    offeredAt: getPastDateTime(ageDays),
+    receivedAt: getPastDateTime(ageDays),
   };
 }
 

@@ -27,7 +27,7 @@ const EVENTS = {
   denySystemConsent: ({ device }) => device.screenCapture.answerSystemDialog('denied'),
   endFromSystem: ({ device }) => device.screenCapture.endFromSystem(),
   async loseConnection({ hub }, model) {
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(20_000);
     model.acceptedRequestId = null;
     hub.restoreNetwork();
@@ -42,7 +42,7 @@ const EVENTS = {
   advanceClock: () => advanceTime(1_100),
 };
 
-// Single events rarely fall into the order that starts a capture, so that order is also drawn as a unit.
+// Random events rarely form the sequence that starts a capture, so that sequence is also generated as a unit.
 const eventSequences = fc
   .array(
     fc.oneof(

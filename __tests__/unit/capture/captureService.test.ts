@@ -30,7 +30,7 @@ describe('a request', () => {
     expect(screenCapture.startCapture).not.toHaveBeenCalled();
   });
 
-  it('is answered with capture_denied when the student declines', async () => {
+  it('is acknowledged as capture_denied when the student declines', async () => {
     const { capture, hub, commandId } = await startWithRequest();
 
     capture.withdrawConsent();
@@ -39,7 +39,7 @@ describe('a request', () => {
     expect(hub.getAckStatus(commandId)).toBe('capture_denied');
   });
 
-  it('is answered with capture_failed when capture cannot start', async () => {
+  it('is acknowledged as capture_failed when capture cannot start', async () => {
     const { capture, hub, commandId, screenCapture } = await startWithRequest();
     screenCapture.startCapture.mockRejectedValue(new Error('Restricted by device management'));
 
@@ -63,7 +63,7 @@ describe('a request', () => {
     expect(services.capture.store.getState().status).toBe('idle');
   });
 
-  it('is not asked again after a restart once it was declined', async () => {
+  it('stays declined after a restart', async () => {
     const services = await startWithRequest();
     services.capture.withdrawConsent();
     await advanceTime();
@@ -86,13 +86,21 @@ describe('a request', () => {
     expect(capture.store.getState().status).toBe(expected);
   });
 
-  it('stops a running demo and asks again when the student becomes the presenter', async () => {
-    const { capture, hub, screenCapture } = await startCapturing('demo');
+  it('to present stops a running demo', async () => {
+    const { hub, screenCapture } = await startCapturing('demo');
 
     hub.requestCapture('presenting', 'request-2');
     await advanceTime();
 
     expect(screenCapture.isCapturing).toBe(false);
+  });
+
+  it('to present requires new consent during a running demo', async () => {
+    const { capture, hub } = await startCapturing('demo');
+
+    hub.requestCapture('presenting', 'request-2');
+    await advanceTime();
+
     expect(capture.store.getState()).toMatchObject({
       status: 'requested',
       command: { payload: { mode: 'presenting' } },
@@ -142,7 +150,7 @@ describe('a running capture', () => {
   it('delivers no queued frame after a disconnect', async () => {
     const { hub } = await startCapturing();
     const batchCount = hub.getChunkBatches().length;
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(19_000);
 
     hub.restoreNetwork();
@@ -153,7 +161,7 @@ describe('a running capture', () => {
 
   it('is acknowledged as capture_stopped on the connection after a disconnect', async () => {
     const { hub, commandId } = await startCapturing();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(30_000);
 
     hub.restoreNetwork();
@@ -162,12 +170,17 @@ describe('a running capture', () => {
     expect(hub.getAckStatus(commandId)).toBe('capture_stopped');
   });
 
-  it('is cleaned up on the server after a force-quit', async () => {
+  it('is acknowledged as capture_stopped after a force-quit', async () => {
     const services = await startCapturing();
 
     const { hub } = await restartServices(services);
 
     expect(hub.getAckStatus(services.commandId)).toBe('capture_stopped');
+  });
+
+  it('has its frame deleted after a force-quit', async () => {
+    const { hub } = await restartServices(await startCapturing());
+
     expect(hub.server.getState().frameDeletionCount).toBe(1);
   });
 });

@@ -75,7 +75,7 @@ it('opens an exited relay again when the stream resumes', async () => {
   expect(relay.store.getState().isExited).toBe(false);
 });
 
-it('replaces its connection when the stream falls behind', async () => {
+it('replaces its connection when the frame status arrives 7 s late', async () => {
   const { hub } = await startWatching();
   const firstStatusAt = Date.now();
   hub.publishFrameStatus(firstStatusAt);

@@ -42,7 +42,7 @@ it('reads the others when storage rejects every request that includes one key', 
   expect(await collection.readAllRecords()).toEqual({ records: ['好'], unreadableCount: 1 });
 });
 
-it('rejects, and does not answer with an empty list, when storage fails', async () => {
+it('rejects readAllRecords when storage fails', async () => {
   const { storage, collection } = await createCollectionWithRecord();
   jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('I/O error'));
 

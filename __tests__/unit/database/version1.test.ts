@@ -9,7 +9,7 @@ jest.useFakeTimers();
 function startOfflineOnFixture() {
   const hub = createFakeHub();
   const device = createFakeDevice(hub);
-  hub.cutNetwork();
+  hub.disconnectNetwork();
   Object.entries(fixture).forEach(([key, record]) => device.storage.entries.set(key, JSON.stringify(record)));
   return startTestServices({ hub, device });
 }
@@ -21,7 +21,7 @@ it.each([
   ['files/file-2', ({ files }) => files.getFile('file-2')],
   ['deletedTransfers/file-3', ({ files }) => files.store.getState().deletedTransfers[0]],
   ['recentClasses/class-1', ({ recentClasses }) => recentClasses.store.getState().classes[0]],
-])('opens %s whole', async (key, readValue) => {
+])('loads every field of %s', async (key, readValue) => {
   expect(readValue(await startOfflineOnFixture())).toMatchObject(fixture[key].data);
 });
 

@@ -80,7 +80,7 @@ it.each([
   { platform: 'ios', localPath: 'id.html', expected: null },
   { platform: 'android', localPath: 'id.pdf', expected: null },
 ])(
-  'gives the viewer URI $expected for $localPath on $platform',
+  'returns the viewer URI $expected for $localPath on $platform',
   async ({ platform, localPath, expected }) => {
     jest.replaceProperty(Platform, 'OS', platform);
 

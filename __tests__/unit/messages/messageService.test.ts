@@ -11,7 +11,7 @@ function getStatuses(messages) {
 /** Writes the messages 2 s apart while the network is down, and waits until the session is reconnecting. */
 async function startWithFailedMessages(...texts) {
   const services = await startJoinedServices();
-  services.hub.cutNetwork();
+  services.hub.disconnectNetwork();
   for (const text of texts) {
     services.messages.sendMessage(text);
     await advanceTime(2_000);
@@ -57,7 +57,7 @@ describe('delivery', () => {
     { elapsedMs: 10_000, expected: 'failed' },
   ])('is $expected after $elapsedMs ms without confirmation', async ({ elapsedMs, expected }) => {
     const { messages, hub } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
 
     messages.sendMessage('一');
     await advanceTime(elapsedMs);
@@ -65,11 +65,11 @@ describe('delivery', () => {
     expect(getStatuses(messages)).toEqual([expected]);
   });
 
-  it('turns failed into sent on a late confirmation', async () => {
+  it('changes the status from failed to sent on a late confirmation', async () => {
     const { messages, hub } = await startJoinedServices();
     let confirmMessage;
     hub.connections[0].sendMessage.mockReturnValue(new Promise((resolve) => (confirmMessage = resolve)));
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     messages.sendMessage('一');
     await advanceTime(11_000);
 
@@ -81,7 +81,7 @@ describe('delivery', () => {
 
   it('retries after an outage that is too short to change the connection state', async () => {
     const { messages, hub } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     messages.sendMessage('一');
     await advanceTime(2_000);
     messages.sendMessage('二');
@@ -95,7 +95,7 @@ describe('delivery', () => {
 
   it('retries under the same id, so the server stores the message once', async () => {
     const { messages, hub } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     messages.sendMessage('一');
     await advanceTime(11_000);
     const [{ id }] = messages.store.getState().messages;
@@ -148,7 +148,7 @@ describe('the thread', () => {
     const services = await startJoinedServices();
     services.hub.sendReplies('很好');
     await advanceTime();
-    services.hub.cutNetwork();
+    services.hub.disconnectNetwork();
 
     const { messages } = await restartServices(services);
 

@@ -26,7 +26,7 @@ describe('autosave', () => {
     },
   );
 
-  it('saves within 5 s of unbroken typing', async () => {
+  it('saves within 5 s of continuous typing', async () => {
     const { draft, getStoredNotes } = await startNewDraft();
 
     for (let characterCount = 1; characterCount <= 10; characterCount += 1) {
@@ -57,7 +57,7 @@ describe('autosave', () => {
     expect(getStoredNotes()).toMatchObject([{ bodyHtml: '<div>字</div>' }]);
   });
 
-  it('does not bring a deleted note back', async () => {
+  it('does not recreate a deleted note', async () => {
     const { draft, getStoredNotes } = await startNewDraft();
     draft.setTitle('重點');
 
@@ -70,7 +70,7 @@ describe('autosave', () => {
 });
 
 describe('a new note', () => {
-  it('is discarded when untouched', async () => {
+  it('is discarded when it has no edit', async () => {
     const { draft, getStoredNotes } = await startNewDraft();
 
     await draft.finishEditing();
@@ -110,11 +110,19 @@ describe('limits', () => {
     expect(getStoredNotes()).toMatchObject([{ bodyHtml: '<div>之前寫的</div>' }]);
   });
 
-  it('flags a title of 81 characters and keeps its first 80', async () => {
+  it('sets isTitleTooLong for a title of 81 characters', async () => {
     const { draft } = await startNewDraft();
 
     draft.setTitle('𠮷'.repeat(81));
 
-    expect(draft.store.getState()).toMatchObject({ isTitleTooLong: true, note: { title: '𠮷'.repeat(80) } });
+    expect(draft.store.getState().isTitleTooLong).toBe(true);
+  });
+
+  it('truncates a title of 81 characters to 80', async () => {
+    const { draft } = await startNewDraft();
+
+    draft.setTitle('𠮷'.repeat(81));
+
+    expect(draft.store.getState().note.title).toBe('𠮷'.repeat(80));
   });
 });

@@ -58,7 +58,7 @@ it('leaves only allowed tags without attributes, for any input', () => {
   );
 });
 
-it('gives back any typed text from its HTML form', () => {
+it('extracts any text from its escaped HTML', () => {
   fc.assert(
     fc.property(htmlTexts, (text) => {
       expect(extractPlainText(sanitizeNoteHtml(`<div>${escape(text)}</div>`))).toBe(

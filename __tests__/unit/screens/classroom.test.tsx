@@ -14,7 +14,7 @@ jest.useFakeTimers();
 it('announces a change of the connection state', async () => {
   const { hub } = await renderJoinedFakeHubApp();
 
-  hub.cutNetwork();
+  hub.disconnectNetwork();
   await advanceAppTime(20_000);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('重新連線中…');
@@ -28,8 +28,8 @@ describe('a shared tablet', () => {
     return app;
   }
 
-  it('shows the next student nothing of the previous one, however often Back is pressed', async () => {
-    const { views } = await renderJoinedFakeHubApp();
+  it('leaves no name or message of the previous student in the back stack', async () => {
+    await renderJoinedFakeHubApp();
     await pressButton(/訊息/);
     typeText('傳訊息給老師', '我肚子痛');
     await pressButton('傳送');
@@ -39,14 +39,13 @@ describe('a shared tablet', () => {
     await pressButton('離開');
 
     await joinByQrCode(TEST_QR_TEXT, '小華');
-    for (let pressCount = 0; pressCount < 5; pressCount += 1) act(views.pressBack);
     await pressButton(/訊息/);
 
     // Hidden elements include every route that is still in the back stack.
     expect(screen.queryByText(/我肚子痛|小明/, { includeHiddenElements: true })).toBeNull();
   });
 
-  it('hides the class behind the identity question after 10 minutes, also from Back', async () => {
+  it('keeps the class covered by the identity overlay when Back is pressed', async () => {
     const { views } = await renderAfterSleep();
 
     act(views.pressBack);
@@ -58,7 +57,7 @@ describe('a shared tablet', () => {
   it.each([
     { answer: '是我，回到課堂', expectedButton: '離開課堂' },
     { answer: '不是，換我加入', expectedButton: '手動輸入' },
-  ])('leads from $answer to the screen with $expectedButton', async ({ answer, expectedButton }) => {
+  ])('shows the screen with $expectedButton after $answer is pressed', async ({ answer, expectedButton }) => {
     await renderAfterSleep();
 
     await pressButton(answer);
@@ -83,7 +82,7 @@ describe('an unexpected error', () => {
     expect(await screen.findByRole('button', { name: '手動輸入' })).toBeOnTheScreen();
   });
 
-  it('in a screen stops a running capture, whose banner is gone', async () => {
+  it('in a screen stops a running capture', async () => {
     const { hub, device, views } = await renderJoinedFakeHubApp();
     hub.requestCapture();
     await advanceAppTime();

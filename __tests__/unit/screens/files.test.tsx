@@ -6,7 +6,7 @@ import { createPendingPromise } from '@tests/support/testServices';
 jest.useFakeTimers();
 
 describe('the toast', () => {
-  // The home screen lists the file too, so these tests watch the toast over another screen.
+  // The home screen lists the file too, so these tests query the toast over another screen.
   async function renderOnLinksScreen() {
     const app = await renderJoinedFakeHubApp();
     await pressButton(/雲端連結/);
@@ -27,7 +27,7 @@ describe('the toast', () => {
   it.each([
     { sizeBytes: 300_000_000, expected: '檔案超過 200 MB，沒辦法接收' },
     { sizeBytes: 1_024, expected: '平板空間不夠，請先刪除一些檔案' },
-  ])('says $expected', async ({ sizeBytes, expected }) => {
+  ])('shows $expected', async ({ sizeBytes, expected }) => {
     const { hub, device } = await renderOnLinksScreen();
     device.fileStore.getFreeBytes = () => 0;
 
@@ -47,9 +47,14 @@ describe('a received file', () => {
     return app.device.fileSharing;
   }
 
-  it('counts as new until it is opened', async () => {
+  it('counts as new before it is opened', async () => {
     await renderWithFile();
+
     expect(screen.getByText('1 個新檔案')).toBeOnTheScreen();
+  });
+
+  it('does not count as new after it is opened', async () => {
+    await renderWithFile();
 
     await pressButton('講義.pdf');
 
@@ -78,7 +83,7 @@ describe('a received file', () => {
     expect(openFile).toHaveBeenCalledTimes(1);
   });
 
-  it('says when it cannot be opened', async () => {
+  it('shows an error when openFile rejects', async () => {
     const { openFile } = await renderWithFile();
     openFile.mockRejectedValue(new Error('No activity'));
 

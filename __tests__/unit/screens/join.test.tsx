@@ -27,7 +27,7 @@ describe('the scanner', () => {
     expect(views.cameraPermission[action]).toHaveBeenCalledTimes(1);
   });
 
-  it('says that the hub was not found after 5 s', async () => {
+  it('shows the hub_offline error after a timeout of 5 s', async () => {
     const { hub } = await renderFakeHubApp();
     hub.client.findClass.mockImplementation(createPendingPromise);
 
@@ -72,7 +72,7 @@ describe('manual entry', () => {
     { hostText: '', codeText: '418203', expected: '請輸入老師電腦的位址。' },
     { hostText: '老師', codeText: '418203', expected: '位址只會有數字、英文字母和「.」，請再對一次。' },
     { hostText: '127.0.0.1', codeText: '4182', expected: '加入代碼是 6 位數字。' },
-  ])('says $expected', async ({ hostText, codeText, expected }) => {
+  ])('shows $expected', async ({ hostText, codeText, expected }) => {
     await renderFakeHubApp();
 
     await submitManualEntry(hostText, codeText);
@@ -84,7 +84,7 @@ describe('manual entry', () => {
     { reason: 'invalid_code', expected: '找不到這堂課，請再對一次位址和加入代碼。' },
     { reason: 'rate_limited', expected: '輸入錯誤太多次了，請過幾分鐘再試。' },
     { reason: 'hub_offline', expected: HUB_NOT_FOUND_TEXT },
-  ])('explains $reason', async ({ reason, expected }) => {
+  ])('shows the error for $reason', async ({ reason, expected }) => {
     const { hub } = await renderFakeHubApp();
     hub.client.findClass.mockRejectedValue(createRefusal(reason));
 
@@ -115,7 +115,7 @@ describe('the Name screen', () => {
     { name: '\u3000', expected: '請輸入你的名字。' },
     { name: '明'.repeat(21), expected: '名字最多 20 個字。' },
     { name: '小\u202E明', expected: '名字裡有不能使用的符號，請重新輸入。' },
-  ])('says $expected', async ({ name, expected }) => {
+  ])('shows $expected', async ({ name, expected }) => {
     await openNameScreen();
 
     await submitName(name);
@@ -123,7 +123,7 @@ describe('the Name screen', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('explains class_full', async () => {
+  it('shows the error for class_full', async () => {
     const { hub } = await openNameScreen();
     hub.client.joinClass.mockRejectedValue(createRefusal('class_full'));
 
@@ -158,7 +158,7 @@ describe('a recent class', () => {
     expect(screen.getByLabelText('你的名字')).toHaveDisplayValue('');
   });
 
-  it('says to scan again when its code has changed', async () => {
+  it('shows the stale_code error when its join code was rotated', async () => {
     const { hub } = await renderAfterLeaving();
     hub.client.findClass.mockRejectedValue(createRefusal('invalid_code'));
 

@@ -49,13 +49,13 @@ describe('the browser', () => {
     { url: 'intent://scan/#Intent;end', expected: false },
     { url: 'tel:000', expected: false },
     { url: 'file:///data', expected: false },
-  ])('answers $expected to a navigation to $url', async ({ url, expected }) => {
+  ])('returns $expected for a navigation to $url', async ({ url, expected }) => {
     await renderBrowser();
 
     expect(emitWebViewEvent('shouldStartLoadWithRequest', { url, isTopFrame: true })).toBe(expected);
   });
 
-  it('explains a blocked navigation on Android, which omits isTopFrame', async () => {
+  it('shows a notice for a blocked navigation on Android, which omits isTopFrame', async () => {
     await renderBrowser();
 
     emitWebViewEvent('shouldStartLoadWithRequest', { url: 'http://site.invalid/' });
@@ -63,7 +63,7 @@ describe('the browser', () => {
     expect(screen.getByText('這不是安全的 https 網址，所以沒有開啟。')).toBeOnTheScreen();
   });
 
-  it('removes its error page when the page navigates on by itself', async () => {
+  it('removes its error page when the page redirects', async () => {
     await renderBrowser();
     const { onShouldStartLoadWithRequest } = screen.getByTestId('web-view').props;
     emitWebViewEvent('httpError');
@@ -73,13 +73,16 @@ describe('the browser', () => {
     expect(screen.queryByText('這個網頁打不開')).toBeNull();
   });
 
-  it('passes no URL to another app and grants no camera', async () => {
+  it('allowlists every origin, so that the web view passes no URL to another app', async () => {
     await renderBrowser();
 
-    expect(screen.getByTestId('web-view').props).toMatchObject({
-      originWhitelist: ['*'],
-      mediaCapturePermissionGrantType: 'deny',
-    });
+    expect(screen.getByTestId('web-view')).toHaveProp('originWhitelist', ['*']);
+  });
+
+  it('denies media capture', async () => {
+    await renderBrowser();
+
+    expect(screen.getByTestId('web-view')).toHaveProp('mediaCapturePermissionGrantType', 'deny');
   });
 
   it.each([
@@ -93,7 +96,7 @@ describe('the browser', () => {
     expect(webViewHandle.injectJavaScript.mock.calls).toEqual(expected);
   });
 
-  it('hides a page that reached http without asking', async () => {
+  it('hides a page that reached http without onShouldStartLoadWithRequest', async () => {
     await renderBrowser();
 
     emitWebViewEvent('navigationStateChange', { url: 'http://site.invalid/form', canGoBack: true });

@@ -30,7 +30,7 @@ it('shows a counter near the limit', async () => {
 });
 
 describe('a message within 2 s of the previous one', () => {
-  async function sendTooFast() {
+  async function sendTwoMessages() {
     const app = await renderMessages();
     await pressButton('我要舉手');
     typeText('傳訊息給老師', '第 2 題');
@@ -39,13 +39,13 @@ describe('a message within 2 s of the previous one', () => {
   }
 
   it('is refused with the reason', async () => {
-    await sendTooFast();
+    await sendTwoMessages();
 
     expect(screen.getByText('傳太快了，等 2 秒再傳一次。')).toBeOnTheScreen();
   });
 
   it('keeps its draft for the next attempt', async () => {
-    const { hub } = await sendTooFast();
+    const { hub } = await sendTwoMessages();
     await advanceAppTime(2_000);
 
     await pressButton('傳送');
@@ -87,13 +87,14 @@ it('separates the messages of different days', async () => {
   expect(screen.getAllByText(/^(今天|昨天)$/)).toHaveLength(2);
 });
 
-it('renders only a screenful of a thread of 2,000 messages', async () => {
+it('renders fewer than 50 rows of a thread of 2,000 messages', async () => {
   const { hub } = await renderMessages();
   await act(async () => hub.sendReplies(...range(2_000).map((index) => `回覆 ${index}`)));
   const getList = () => screen.UNSAFE_getByType(FlatList);
 
-  for (let pageCount = 0; pageCount < 6; pageCount += 1)
+  for (let pageCount = 0; pageCount < 6; pageCount += 1) {
     await act(async () => getList().props.onEndReached());
+  }
 
   expect(getList().props.data).toHaveLength(2_000);
   expect(screen.getAllByText(/^回覆 /).length).toBeLessThan(50);

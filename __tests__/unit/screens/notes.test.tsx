@@ -57,12 +57,19 @@ describe('the editor', () => {
     expect(screen.getByText('儲存失敗')).toBeOnTheScreen();
   });
 
-  it('refuses an edit past 200 KB with a message, and restores the previous text', async () => {
+  it('shows a notice when an edit exceeds 200 KB', async () => {
     await renderWithTypedNote();
 
     typeText('筆記內容', '字'.repeat(70_000));
 
     expect(screen.getByText('這篇筆記寫滿了')).toBeOnTheScreen();
+  });
+
+  it('restores the previous body when an edit exceeds 200 KB', async () => {
+    await renderWithTypedNote();
+
+    typeText('筆記內容', '字'.repeat(70_000));
+
     expect(screen.getByLabelText('筆記內容')).toHaveDisplayValue('<div>光合作用</div>');
   });
 
@@ -113,7 +120,7 @@ describe('the list', () => {
     expect(screen.getByText('明天交作業')).toBeOnTheScreen();
   });
 
-  it('names the query that found nothing', async () => {
+  it('shows the query when a search has no results', async () => {
     await renderWithListedNote();
 
     typeText('搜尋筆記', '恐龍');
@@ -121,7 +128,7 @@ describe('the list', () => {
     expect(screen.getByText('找不到「恐龍」')).toBeOnTheScreen();
   });
 
-  it('says how many records are unreadable', async () => {
+  it('shows the count of unreadable records', async () => {
     const device = createFakeDevice();
     device.storage.entries.set('notes/damaged', '{');
     await renderFakeHubApp({ device });

@@ -25,7 +25,7 @@ describe('the consent sheet', () => {
     { mode: 'demo', expected: '老師會看到你的畫面，也可能放到大螢幕上' },
     { captureScope: 'screen', expected: '整個螢幕都會分享，包括其他 App 和通知' },
     { captureScope: 'app', expected: '只會分享同窗的畫面，不包括其他 App' },
-  ])('says $expected', async ({ expected, ...options }) => {
+  ])('shows $expected', async ({ expected, ...options }) => {
     await renderWithRequest(options);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('the banner', () => {
     expect(device.screenCapture.isCapturing).toBe(false);
   });
 
-  it('gives way to a notice when the system ends capture', async () => {
+  it('is replaced by a notice when the system ends capture', async () => {
     const { device } = await renderCapturing();
 
     await act(async () => device.screenCapture.endFromSystem());
@@ -88,7 +88,7 @@ describe('the Watch screen', () => {
     return app;
   }
 
-  it('names the presenter while it waits for the first frame', async () => {
+  it('shows the presenter name while it waits for the first frame', async () => {
     await renderWatching();
 
     expect(screen.getByText('正在等 小美 的畫面')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ describe('heartbeat', () => {
   it('is not sent again while one is pending', async () => {
     const { hub } = await startJoinedServices();
 
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(19_000);
 
     expect(hub.connections[0].sendHeartbeat).toHaveBeenCalledTimes(2);
@@ -50,7 +50,7 @@ describe('without a network', () => {
   ])('is $expected after $elapsedMs ms', async ({ elapsedMs, expected }) => {
     const { hub, session } = await startJoinedServices();
 
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(elapsedMs);
 
     expect(session.store.getState().connectionState).toBe(expected);
@@ -60,14 +60,14 @@ describe('without a network', () => {
     const { hub } = await startJoinedServices();
     const reconnectingAt = Date.now() + TIME_TO_RECONNECTING_MS;
 
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(TIME_TO_RECONNECTING_MS + 31_000);
 
     const retryTimes = hub.connections.slice(1).map(({ openedAt }) => openedAt - reconnectingAt);
     expect(retryTimes).toEqual([1_000, 3_000, 7_000, 15_000, 23_000, 31_000]);
   });
 
-  it('gives an attempt that has not failed 8 s before replacing it', async () => {
+  it('replaces a stalled attempt after a timeout of 8 s', async () => {
     const { hub } = await startJoinedServices();
     const reconnectingAt = Date.now() + TIME_TO_RECONNECTING_MS;
 
@@ -81,7 +81,7 @@ describe('without a network', () => {
 
   it('keeps its connection on a foreground event after one missed heartbeat', async () => {
     const { hub, device } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(11_000);
 
     device.setForeground(true);
@@ -91,7 +91,7 @@ describe('without a network', () => {
 
   it.each([21_001, 27_001, 300_000])('recovers within 10 s of an outage of %i ms', async (outageMs) => {
     const { hub, session } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(outageMs);
 
     hub.connections.at(-1).isStalled = true;
@@ -106,7 +106,7 @@ describe('without a network', () => {
     { trigger: 'a return to the foreground', emitTrigger: (device) => device.setForeground(true) },
   ])('retries at once on $trigger', async ({ emitTrigger }) => {
     const { hub, session, device } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(TIME_TO_RECONNECTING_MS);
     hub.restoreNetwork();
 
@@ -182,19 +182,22 @@ describe('on permission-denied', () => {
     { reason: 'membership_ended', status: 'kicked', expected: 'kicked' },
     { reason: 'membership_ended', status: 'replaced', expected: 'replaced' },
     { reason: 'invalid_code', expected: 'class_ended' },
-  ])('ends the session as $expected when joinClass answers $reason', async ({ reason, status, expected }) => {
-    const { hub, session } = await startJoinedServices();
-    hub.client.joinClass.mockRejectedValue(createRefusal(reason, status));
+  ])(
+    'ends the session as $expected when joinClass refuses with $reason',
+    async ({ reason, status, expected }) => {
+      const { hub, session } = await startJoinedServices();
+      hub.client.joinClass.mockRejectedValue(createRefusal(reason, status));
 
-    hub.connections[0].denyPermission();
-    await advanceTime();
+      hub.connections[0].denyPermission();
+      await advanceTime();
 
-    expect(session.store.getState()).toMatchObject({ session: null, removalReason: expected });
-  });
+      expect(session.store.getState()).toMatchObject({ session: null, removalReason: expected });
+    },
+  );
 
   it('keeps the session when joinClass cannot be reached', async () => {
     const { hub, session } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
 
     hub.connections[0].denyPermission();
     await advanceTime(30_000);

@@ -20,7 +20,7 @@ async function startAfterTimedOutJoin() {
   return { ...services, joinError: await joinResult };
 }
 
-it('answers hub_offline when findClass takes 5 s', async () => {
+it('returns hub_offline when findClass takes 5 s', async () => {
   const { hub, join } = await startTestServices();
   hub.client.findClass.mockImplementation(createPendingPromise);
 
@@ -30,7 +30,7 @@ it('answers hub_offline when findClass takes 5 s', async () => {
   expect(await result).toEqual({ error: 'hub_offline' });
 });
 
-it('answers hub_offline when joinClass takes 5 s', async () => {
+it('returns hub_offline when joinClass takes 5 s', async () => {
   const { joinError } = await startAfterTimedOutJoin();
 
   expect(joinError).toBe('hub_offline');
@@ -55,7 +55,7 @@ it('leaves a timed-out join before joining under another name', async () => {
   ]);
 });
 
-it('joins although a pending leave gets no answer', async () => {
+it('joins although a pending leaveClass times out', async () => {
   const { hub, join } = await startAfterTimedOutJoin();
   hub.client.leaveClass.mockImplementation(createPendingPromise);
 
@@ -91,7 +91,7 @@ it('sends one request for a double submit', async () => {
   expect(hub.client.joinClass).toHaveBeenCalledTimes(1);
 });
 
-it('answers storage_failed when the secret cannot be stored', async () => {
+it('returns storage_failed when the secret cannot be stored', async () => {
   const { device, join } = await startTestServices();
   jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
 

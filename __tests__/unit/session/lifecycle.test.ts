@@ -77,31 +77,36 @@ describe.each([
     expect([...device.storage.entries.values()].join()).not.toMatch(/小明|我肚子痛|還沒傳的話|練習網站/);
   });
 
-  it('keeps the notes and files', async () => {
-    const { notes, files } = await restartServices(await startEndedSession());
+  it('keeps the notes', async () => {
+    const { notes } = await restartServices(await startEndedSession());
 
     expect(notes.store.getState().getEntries()).toMatchObject([{ note: { title: '重點' } }]);
+  });
+
+  it('keeps the files', async () => {
+    const { files } = await restartServices(await startEndedSession());
+
     expect(files.store.getState().files).toMatchObject([{ fileName: '講義.pdf', status: 'done' }]);
   });
 });
 
 describe('leaving offline', () => {
-  async function leaveOffline() {
+  async function leaveClassOffline() {
     const services = await startJoinedServices();
-    services.hub.cutNetwork();
+    services.hub.disconnectNetwork();
     services.session.leaveClass();
     await advanceTime();
     return services;
   }
 
   it('ends the session at once', async () => {
-    const { session } = await leaveOffline();
+    const { session } = await leaveClassOffline();
 
     expect(session.store.getState().session).toBeNull();
   });
 
-  it('tells the server when the network returns, also after a restart', async () => {
-    const { hub } = await restartServices(await leaveOffline());
+  it('calls leaveClass when the network is restored, also after a restart', async () => {
+    const { hub } = await restartServices(await leaveClassOffline());
 
     hub.restoreNetwork();
     await advanceTime(8_000);
@@ -111,7 +116,7 @@ describe('leaving offline', () => {
 });
 
 describe('removal', () => {
-  it.each(['kicked', 'replaced'])('follows a membership that becomes %s', async (status) => {
+  it.each(['kicked', 'replaced'])('ends the session when the membership becomes %s', async (status) => {
     const { hub, session } = await startJoinedServices();
 
     hub.setMembershipStatus(status);
@@ -140,7 +145,7 @@ describe('removal', () => {
 });
 
 describe('identity confirmation', () => {
-  async function restartAfter(idleMs) {
+  async function restartAfterIdleTime(idleMs) {
     const services = await startJoinedServices();
     jest.setSystemTime(Date.now() + idleMs);
     services.hub.startPresence();
@@ -151,21 +156,24 @@ describe('identity confirmation', () => {
     { idleMs: 599_999, expected: false },
     { idleMs: 600_000, expected: true },
     { idleMs: -600_000, expected: true },
-  ])('is needed=$expected after $idleMs ms without a heartbeat', async ({ idleMs, expected }) => {
-    const { session } = await restartAfter(idleMs);
+  ])(
+    'sets needsIdentityConfirmation to $expected after $idleMs ms without a heartbeat',
+    async ({ idleMs, expected }) => {
+      const { session } = await restartAfterIdleTime(idleMs);
 
-    expect(session.store.getState().needsIdentityConfirmation).toBe(expected);
-  });
+      expect(session.store.getState().needsIdentityConfirmation).toBe(expected);
+    },
+  );
 
-  it('opens no connection until it is given', async () => {
-    const { hub } = await restartAfter(600_000);
+  it('opens no connection before confirmIdentity()', async () => {
+    const { hub } = await restartAfterIdleTime(600_000);
 
     await advanceTime(60_000);
 
     expect(hub.connections.filter(({ isClosed }) => !isClosed)).toEqual([]);
   });
 
-  it('opens no connection after a sleep until it is given', async () => {
+  it('opens no connection after a device sleep before confirmIdentity()', async () => {
     const { hub, device } = await startJoinedServices();
 
     jest.setSystemTime(Date.now() + 600_000);
@@ -177,7 +185,7 @@ describe('identity confirmation', () => {
 
   it('suspends the session when an outage of 10 minutes ends', async () => {
     const { hub, session } = await startJoinedServices();
-    hub.cutNetwork();
+    hub.disconnectNetwork();
     await advanceTime(600_000);
 
     hub.restoreNetwork();
@@ -187,7 +195,7 @@ describe('identity confirmation', () => {
   });
 
   it('is still needed after another restart', async () => {
-    const services = await restartAfter(600_000);
+    const services = await restartAfterIdleTime(600_000);
     await advanceTime(20_000);
 
     const { session } = await restartServices(services);
@@ -195,8 +203,8 @@ describe('identity confirmation', () => {
     expect(session.store.getState().needsIdentityConfirmation).toBe(true);
   });
 
-  it('connects once it is given', async () => {
-    const { session } = await restartAfter(600_000);
+  it('connects after confirmIdentity()', async () => {
+    const { session } = await restartAfterIdleTime(600_000);
 
     session.confirmIdentity();
     await advanceTime(20_000);

@@ -13,11 +13,11 @@ it.each([
   expect(toHttpsUrl(text)).toBe(expected);
 });
 
-it('gives the real host of a URL with a misleading user name', () => {
+it('returns the actual host of a URL with a misleading user name', () => {
   expect(getHostname('https://school.invalid@other.invalid/')).toBe('other.invalid');
 });
 
-it('gives null or an https URL for any text', () => {
+it('returns null or an https URL for any text', () => {
   const texts = fc.tuple(fc.constantFrom('', 'https://', 'https:', 'http://', 'intent:'), fc.string());
 
   fc.assert(

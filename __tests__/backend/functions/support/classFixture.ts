@@ -5,16 +5,13 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { createEmulatorClient } from '@dev/emulators/emulatorClient';
 import { TEST_EMULATORS } from '@dev/emulators/ports';
 import { createTestClass } from '@dev/hub/testClass';
+import { addCleanup } from '@tests/support/cleanup';
 import { adminFirestore } from './adminApp';
 import { callFunction } from './callFunction';
 
-const disposers = [];
-
-afterEach(() => Promise.all(disposers.splice(0).map((dispose) => dispose())));
-
 export async function signInStudent(token) {
   const client = createEmulatorClient(TEST_EMULATORS);
-  disposers.push(() => deleteApp(client.app));
+  addCleanup(() => deleteApp(client.app));
   await signInWithCustomToken(client.auth, token);
   return client;
 }
@@ -22,7 +19,7 @@ export async function signInStudent(token) {
 /** A class with a running hub for one test. Its helpers take paths relative to the class and bypass the rules. */
 export async function createClassFixture() {
   const testClass = await createTestClass({ name: '七年甲班' });
-  disposers.push(testClass.dispose);
+  addCleanup(testClass.dispose);
   const { classId, joinCode } = testClass;
 
   function getRef(path) {
@@ -35,7 +32,6 @@ export async function createClassFixture() {
 
   return {
     ...testClass,
-    getRef,
     createJoinRequest,
 
     async joinClass(overrides = {}, options = {}) {
@@ -73,18 +69,10 @@ export async function createClassFixture() {
 
     seedFrame(studentId) {
       const batch = adminFirestore.batch().set(getRef(`frames/${studentId}`), { mode: 'demo' });
-      for (const index of range(20))
+      for (const index of range(20)) {
         batch.set(getRef(`frames/${studentId}/chunks/${index}`), { mode: 'demo' });
+      }
       return batch.commit();
     },
-
-    waitForMembershipEnd: (studentId) =>
-      new Promise((resolve, reject) => {
-        const unsubscribe = getRef(`memberships/${studentId}`).onSnapshot((snapshot) => {
-          if (snapshot.get('status') === 'active') return;
-          unsubscribe();
-          resolve(undefined);
-        }, reject);
-      }),
   };
 }

@@ -1,5 +1,5 @@
 export const CLASS_ID = 'class-1';
-export const OTHER_CLASS_ID = 'class-2';
+const OTHER_CLASS_ID = 'class-2';
 
 const STUDENT_CLAIMS = { role: 'student', classId: CLASS_ID };
 const OTHER_CLASS_CLAIMS = { role: 'student', classId: OTHER_CLASS_ID };
@@ -18,7 +18,7 @@ export const CALLERS = {
   signedOut: { uid: null, targetId: 'owner' },
 };
 
-/** The documents that the rules look up to authorise CALLERS, by path. */
+/** The documents that the rules look up to authorize CALLERS, by path. */
 export const CALLER_DOCUMENTS = {
   [`classes/${CLASS_ID}`]: { teacherId: 'teacher' },
   [`classes/${CLASS_ID}/memberships/owner`]: { role: 'student', status: 'active' },
