@@ -30,7 +30,7 @@ it.each([
   [1280, 960, 320, 192],
   [800, 1280, 320, 224],
   [640, 400, 320, 160],
-  [480, 300, 160, 480],
+  [480, 300, 480, 112],
   [300, 480, 480, 160],
 ])('divides a %i x %i frame into %i x %i chunks', (width, height, chunkWidth, chunkHeight) => {
   expect(getChunkSize({ width, height })).toEqual({ chunkWidth, chunkHeight });

@@ -5,7 +5,7 @@ export const DEFAULT_CHUNK_SIZE: ChunkSize = { chunkWidth: 320, chunkHeight: 160
 /** Chunks that align with JPEG blocks compress to the same pixels as a whole frame, so they show no seam. */
 const JPEG_BLOCK_SIZE = 16;
 /** Motion rewrites most chunks, and each costs a JPEG header, a write and a read per watcher, so it uses only three. */
-const MOTION_STRIP_SIZE = MOTION_MAX_DIMENSION / 3;
+const MOTION_STRIP_COUNT = 3;
 
 export interface FrameSize {
   width: number;
@@ -22,17 +22,18 @@ export interface Rectangle extends FrameSize {
   y: number;
 }
 
+function getRowHeight(frameHeight: number, rowCount: number): number {
+  return Math.ceil(frameHeight / rowCount / JPEG_BLOCK_SIZE) * JPEG_BLOCK_SIZE;
+}
+
 /** Strips for a reduced frame. Otherwise the default size, made taller where a frame would exceed MAX_CHUNK_COUNT. */
 export function getChunkSize({ width, height }: FrameSize): ChunkSize {
   if (Math.max(width, height) <= MOTION_MAX_DIMENSION) {
-    return width > height
-      ? { chunkWidth: MOTION_STRIP_SIZE, chunkHeight: MOTION_MAX_DIMENSION }
-      : { chunkWidth: MOTION_MAX_DIMENSION, chunkHeight: MOTION_STRIP_SIZE };
+    return { chunkWidth: MOTION_MAX_DIMENSION, chunkHeight: getRowHeight(height, MOTION_STRIP_COUNT) };
   }
   const { chunkWidth, chunkHeight } = DEFAULT_CHUNK_SIZE;
   const maxRowCount = Math.floor(MAX_CHUNK_COUNT / Math.ceil(width / chunkWidth));
-  const minChunkHeight = Math.ceil(height / maxRowCount / JPEG_BLOCK_SIZE) * JPEG_BLOCK_SIZE;
-  return { chunkWidth, chunkHeight: Math.max(chunkHeight, minChunkHeight) };
+  return { chunkWidth, chunkHeight: Math.max(chunkHeight, getRowHeight(height, maxRowCount)) };
 }
 
 /** The row-major grid. The last column and row are clamped to the frame. */

@@ -2,8 +2,8 @@
 const FRAME_BUDGET_BYTES = 45_000;
 /** A short animation stays below this excess, and is sent at full resolution. */
 const MAX_EXCESS_BYTES = 2 * FRAME_BUDGET_BYTES;
-/** Of the area that started the motion. A pen or a caret changes at most two thirds of a reduced frame. */
-const MIN_CONTINUING_AREA_RATIO = 0.7;
+/** Of the area that started the motion. After a scroll, the two strips that a pen can touch stay below it. */
+const MIN_CONTINUING_AREA_RATIO = 0.75;
 /** Changes that are further apart, such as those of a caret or a clock, do not continue a motion. */
 const MAX_GAP_FRAME_COUNT = 3;
 /** Longer than the pause between two swipes, because each return to full resolution costs a whole frame. */
