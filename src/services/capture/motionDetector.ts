@@ -2,8 +2,8 @@
 const FRAME_BUDGET_BYTES = 45_000;
 /** A short animation stays below this excess, and is sent at full resolution. */
 const MAX_EXCESS_BYTES = 2 * FRAME_BUDGET_BYTES;
-/** Of the area that started the motion. After a scroll, the two strips that a pen can touch stay below it. */
-const MIN_CONTINUING_AREA_RATIO = 0.75;
+/** The full and reduced grids differ, so the `areaRatio` of one motion can be this much lower on the reduced grid. */
+const AREA_RATIO_TOLERANCE = 0.25;
 /** Changes that are further apart, such as those of a caret or a clock, do not continue a motion. */
 const MAX_GAP_FRAME_COUNT = 3;
 /** Longer than the pause between two swipes, because each return to full resolution costs a whole frame. */
@@ -28,7 +28,7 @@ export interface MotionDetector {
 }
 
 interface Motion {
-  minAreaRatio: number;
+  thresholdAreaRatio: number;
   gapFrameCount: number;
   lastSeenAt: number;
 }
@@ -40,7 +40,7 @@ function hasStopped({ gapFrameCount }: Motion): boolean {
 /** Returns null when the motion has ended. */
 function continueMotion(motion: Motion, { areaRatio }: FrameChange): Motion | null {
   const now = performance.now();
-  if (areaRatio >= motion.minAreaRatio) {
+  if (areaRatio > motion.thresholdAreaRatio) {
     const lastSeenAt = hasStopped(motion) ? motion.lastSeenAt : now;
     return { ...motion, gapFrameCount: 0, lastSeenAt };
   }
@@ -58,7 +58,7 @@ export function createMotionDetector(): MotionDetector {
     excessBytes = hasStarted ? 0 : Math.max(0, excessBytes + byteCount - FRAME_BUDGET_BYTES);
     if (!hasStarted) return null;
     return {
-      minAreaRatio: areaRatio * MIN_CONTINUING_AREA_RATIO,
+      thresholdAreaRatio: Math.max(0, areaRatio - AREA_RATIO_TOLERANCE),
       gapFrameCount: 0,
       lastSeenAt: performance.now(),
     };
