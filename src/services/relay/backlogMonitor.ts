@@ -1,9 +1,13 @@
-import { debounce } from 'es-toolkit';
+import { debounce, noop } from 'es-toolkit';
+import type { FrameChannel } from '@/hub/hubClient';
+import { combineUnsubscribes, type Unsubscribe } from '@/utils/subscriptions';
 import { FRAME_STATUS_INTERVAL_MS } from '../capture/frameSettings';
 import { createLagDetector } from './lagDetector';
 
 const STATUS_TIMEOUT_MS = FRAME_STATUS_INTERVAL_MS + 500;
 const PROBE_TIMEOUT_MS = 1_500;
+/** No student has this id, so its query is an empty round trip on the stream that carries the frames. */
+const PROBE_STUDENT_ID = 'probe';
 
 export interface BacklogMonitor {
   recordChunks(): void;
@@ -11,28 +15,25 @@ export interface BacklogMonitor {
   stop(): void;
 }
 
-interface BacklogMonitorOptions {
-  /** Settles after a round trip on the stream that carries the frames. */
-  probeConnection(): Promise<unknown>;
-  onBacklog(): void;
-}
-
 /**
  * Detects that frames are queuing on one connection. A small backlog makes the status document late. A large one
  * stops it, because long polling delivers a response only when all of it has arrived. A stalled presenter also
  * stops it, so a probe distinguishes the two.
  */
-export function createBacklogMonitor({ probeConnection, onBacklog }: BacklogMonitorOptions): BacklogMonitor {
+export function createBacklogMonitor(
+  channel: Pick<FrameChannel, 'listenToChunks'>,
+  onBacklog: () => void,
+): BacklogMonitor {
   const lagDetector = createLagDetector();
   const scheduleProbe = debounce(startProbe, STATUS_TIMEOUT_MS);
-  const scheduleProbeTimeout = debounce(onBacklog, PROBE_TIMEOUT_MS);
+  let stopProbe: Unsubscribe = noop;
   // The first download has no timeout, or a very slow link would never complete a frame.
   let hasChunks = false;
 
   function startProbe(): void {
-    scheduleProbeTimeout();
-    // A failure is not a backlog, and the session's own heartbeat reports it.
-    probeConnection().then(scheduleProbeTimeout.cancel, scheduleProbeTimeout.cancel);
+    const timer = setTimeout(onBacklog, PROBE_TIMEOUT_MS);
+    const unsubscribe = channel.listenToChunks(PROBE_STUDENT_ID, () => stopProbe());
+    stopProbe = combineUnsubscribes(unsubscribe, () => clearTimeout(timer));
   }
 
   return {
@@ -46,7 +47,7 @@ export function createBacklogMonitor({ probeConnection, onBacklog }: BacklogMoni
     },
     stop() {
       scheduleProbe.cancel();
-      scheduleProbeTimeout.cancel();
+      stopProbe();
     },
   };
 }

@@ -75,10 +75,7 @@ export function startRelayService(
 
   function listenToPresenter(connection: HubConnection, { presenterId, requestId }: Relay): Unsubscribe {
     // Firestore queues every version for a slow listener, and only a new connection discards that queue.
-    const backlogMonitor = createBacklogMonitor({
-      probeConnection: connection.sendHeartbeat,
-      onBacklog: resetConnection,
-    });
+    const backlogMonitor = createBacklogMonitor(connection, resetConnection);
     return combineUnsubscribes(
       backlogMonitor.stop,
       connection.listenToFrameStatus(presenterId, (status) => {
