@@ -87,6 +87,32 @@ it('replaces its connection when the frame status arrives 7 s late', async () =>
   expect(hub.connections.map(({ isClosed }) => isClosed)).toEqual([true, false]);
 });
 
+it('keeps an exited relay closed when a new connection repeats the old status', async () => {
+  const { hub, relay, session } = await startWatching();
+  hub.publishFrameStatus();
+  await advanceTime(16_000);
+  relay.exitRelay();
+
+  session.resetConnection();
+  await advanceTime();
+
+  expect(relay.store.getState().isExited).toBe(true);
+});
+
+it('never reopens a relay that ended while the student was offline', async () => {
+  const { hub, relay } = await startWatching();
+  hub.disconnectNetwork();
+  await advanceTime(180_000);
+  hub.stopRelay();
+  const onRelayChange = jest.fn();
+  relay.store.subscribe(onRelayChange);
+
+  hub.restoreNetwork();
+  await advanceTime(10_000);
+
+  expect(onRelayChange).not.toHaveBeenCalled();
+});
+
 it('discards the frame when the relay stops', async () => {
   const { hub, relay } = await startWatching();
   hub.publishFrame(['left', 'right']);

@@ -134,7 +134,7 @@ export function startCaptureService(context: ServiceContext, commands: CommandSe
     dispose: combineUnsubscribes(
       sessionStore.subscribe(syncWithHub),
       commands.store.subscribe(syncWithHub),
-      runStoreEffect(commands.store, ({ isSynced }) => isSynced || null, endInterruptedCaptures),
+      runStoreEffect(commands.store, ({ isSynced }) => (isSynced ? true : null), endInterruptedCaptures),
       screenCapture.addEndListener(() => {
         if (store.getState().status !== 'requested') endRequest('capture_stopped', 'stopped_by_system');
       }),

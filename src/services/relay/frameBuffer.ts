@@ -26,8 +26,11 @@ export function createFrameBuffer(): FrameBuffer {
   let nextFrame: Frame | null = null;
 
   function submitFrame(frame: Frame): void {
-    nextFrame = undrawnChunkIds.size > 0 ? frame : null;
-    if (nextFrame) return;
+    if (undrawnChunkIds.size > 0) {
+      nextFrame = frame;
+      return;
+    }
+    nextFrame = null;
     const { visibleFrame } = store.getState();
     undrawnChunkIds = new Set(getChangedChunks(visibleFrame, frame).map(({ id }) => id));
     if (undrawnChunkIds.size === 0) return;

@@ -51,6 +51,7 @@ export function startRelayService(
   const frameBuffer = createFrameBuffer();
   const schedulePause = debounce(() => store.setState({ isPaused: true }), PAUSE_TIMEOUT_MS);
   const scheduleExitButton = debounce(() => store.setState({ canExit: true }), EXIT_TIMEOUT_MS);
+  let lastStatusUpdatedAt = 0;
 
   function markStreamAlive(): void {
     schedulePause();
@@ -69,8 +70,10 @@ export function startRelayService(
 
   function syncRelay(): void {
     const relay = getWatchableRelay();
-    if (relay?.requestId !== store.getState().relay?.requestId)
-      store.setState({ ...store.getInitialState(), relay });
+    if (relay?.requestId === store.getState().relay?.requestId) return;
+    // Commands from before an outage can name a relay that has ended since.
+    if (relay && !commands.store.getState().isSynced) return;
+    store.setState({ ...store.getInitialState(), relay });
   }
 
   function listenToPresenter(connection: HubConnection, { presenterId, requestId }: Relay): Unsubscribe {
@@ -80,7 +83,9 @@ export function startRelayService(
       backlogMonitor.stop,
       connection.listenToFrameStatus(presenterId, (status) => {
         if (status.requestId !== requestId) return;
-        markStreamAlive();
+        // A new connection delivers the last status again, also when the presenter is gone.
+        if (status.updatedAt > lastStatusUpdatedAt) markStreamAlive();
+        lastStatusUpdatedAt = status.updatedAt;
         backlogMonitor.recordStatus(status.updatedAt);
       }),
       connection.listenToChunks(presenterId, (chunks) => {
