@@ -1,4 +1,7 @@
-import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import { zhTW } from 'date-fns/locale/zh-TW';
 import { removeInvisibleCharacters } from '@protocol/text';
 import { i18n } from '@/i18n';

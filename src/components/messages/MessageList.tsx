@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useServices } from '@/context/appContext';
