@@ -17,6 +17,9 @@ export interface TcpProxy {
   close(): Promise<void>;
 }
 
+// A socket that closed on its peer's FIN would end the pipeline while delayed bytes are still in transit.
+const SOCKET_OPTIONS = { noDelay: true, allowHalfOpen: true };
+
 function createPassThrough(): Duplex {
   return new PassThrough();
 }
@@ -28,8 +31,8 @@ export async function startTcpProxy({
   createDownlink = createPassThrough,
 }: TcpProxyOptions): Promise<TcpProxy> {
   const clients = new Set<Socket>();
-  const server = createServer({ noDelay: true }, (client) => {
-    const target = connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
+  const server = createServer(SOCKET_OPTIONS, (client) => {
+    const target = connect({ host: LOOPBACK_HOST, port: targetPort, ...SOCKET_OPTIONS });
     clients.add(client);
     // On an error pipeline() destroys both sockets.
     pipeline(client, createUplink(), target, createDownlink(), client, () => clients.delete(client));
