@@ -36,6 +36,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       // tsc checks these, and the rules parse every imported package.
       'import/namespace': 'off',
