@@ -11,7 +11,7 @@ function createProject(displayName, testPattern) {
     testMatch: [`<rootDir>/__tests__/${testPattern}`],
     moduleNameMapper,
     modulePathIgnorePatterns: ['<rootDir>/build/'],
-    setupFiles: ['<rootDir>/__tests__/support/setupHermes.cjs'],
+    setupFiles: ['<rootDir>/__tests__/support/setupHermes.cjs', '<rootDir>/__tests__/support/setupFetch.cjs'],
   };
 }
 
