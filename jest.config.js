@@ -27,6 +27,8 @@ function createNativeProject(displayName, testPattern, platform) {
 
 module.exports = {
   testTimeout: 90_000,
+  // Each React Native test file stays in memory, so a worker is restarted before garbage collection slows it.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createProject('unit', 'unit/**/*.test.ts'),
     createNativeProject('unit-native', 'unit/**/*.test.tsx', 'ios'),

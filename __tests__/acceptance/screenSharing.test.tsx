@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { collection, getDocsFromServer } from 'firebase/firestore';
+import { getChunksPath } from '@protocol/paths';
 import { renderEmulatorApp, renderJoinedApp } from '@tests/support/emulatorApp';
-import { startEmulatorClass, trackLatestItems } from '@tests/support/emulatorClass';
+import { startEmulatorClassItems } from '@tests/support/emulatorClass';
 import { getChunkImages } from '@tests/support/watchQueries';
 import { joinByQrCode, pressButton } from '@tests/support/renderApp';
 
@@ -10,18 +12,19 @@ async function acceptCapture() {
   await pressButton('開始分享');
 }
 
-function trackChunks(teacher, { studentId }) {
-  return trackLatestItems((listener) => teacher.observeChunks(studentId, listener));
+async function readChunks({ session, classId }, { studentId }) {
+  const { docs } = await getDocsFromServer(collection(session.firestore, getChunksPath(classId, studentId)));
+  return docs.map((snapshot) => snapshot.data());
 }
 
 describe('acceptance check 5: presenter capture', () => {
   async function startPresenting() {
     const app = await renderJoinedApp();
-    const getChunks = trackChunks(app.teacher, app.student);
+    const readOwnChunks = () => readChunks(app, app.student);
     const request = await app.teacher.startPresenter(app.student);
     await acceptCapture();
-    await waitFor(() => expect(getChunks()).not.toHaveLength(0));
-    return { ...app, request, getChunks };
+    await waitFor(async () => expect(await readOwnChunks()).not.toHaveLength(0));
+    return { ...app, request, readOwnChunks };
   }
 
   it('shows the banner', async () => {
@@ -31,17 +34,21 @@ describe('acceptance check 5: presenter capture', () => {
   });
 
   it('sends the hub frames of 1280 px', async () => {
-    const { getChunks } = await startPresenting();
+    const { readOwnChunks } = await startPresenting();
 
-    expect(getChunks()[0]).toMatchObject({ mode: 'presenting', frameWidth: 1280, frameHeight: 960 });
+    expect((await readOwnChunks())[0]).toMatchObject({
+      mode: 'presenting',
+      frameWidth: 1280,
+      frameHeight: 960,
+    });
   });
 
   it('removes the banner and the stored frame after capture_stop', async () => {
-    const { teacher, request, getChunks } = await startPresenting();
+    const { teacher, request, readOwnChunks } = await startPresenting();
 
     await teacher.stopRequest(request);
 
-    await waitFor(() => expect(getChunks()).toEqual([]));
+    await waitFor(async () => expect(await readOwnChunks()).toEqual([]));
     expect(screen.queryByText('螢幕分享中')).toBeNull();
   });
 });
@@ -61,22 +68,24 @@ describe('acceptance check 6: capture declined', () => {
 
 describe('acceptance check 7: demo with six students', () => {
   it('streams frames of 640 px from all six at the same time', async () => {
-    const { teacher, qrText, getRoster } = await startEmulatorClass();
+    const classroom = await startEmulatorClass();
+    const { teacher, qrText, getRoster } = classroom;
+    const apps = [];
     await teacher.startDemo();
     for (const name of ['小明', '小美', '小華', '小安', '小芳', '小傑']) {
-      await renderEmulatorApp();
+      apps.push(await renderEmulatorApp());
       await joinByQrCode(qrText, name);
       await acceptCapture();
     }
     await waitFor(() => expect(getRoster()).toHaveLength(6));
-    const chunkGetters = getRoster().map((student) => trackChunks(teacher, student));
+    const readFirstChunks = () =>
+      Promise.all(getRoster().map(async (student) => (await readChunks(classroom, student))[0]));
+    await waitFor(async () => expect(await readFirstChunks()).not.toContain(undefined));
 
-    await waitFor(() => {
-      const laterChunks = chunkGetters.map((getChunks) =>
-        getChunks().find(({ sequenceNumber }) => sequenceNumber >= 3),
-      );
-      expect(laterChunks).toMatchObject(Array(6).fill({ mode: 'demo', frameWidth: 640, frameHeight: 480 }));
-    });
+    apps.forEach(({ device }) => device.screenCapture.changeScreen());
+
+    const expectedChunk = { mode: 'demo', frameWidth: 640, frameHeight: 480, sequenceNumber: 2 };
+    await waitFor(async () => expect(await readFirstChunks()).toMatchObject(Array(6).fill(expectedChunk)));
   });
 });
 

@@ -14,8 +14,14 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-/** Renders the real app on the emulators. Each call has its own Auth, with no stored sign-in. */
-export function renderEmulatorApp({ device = createFakeDevice(), ...clientOptions } = {}) {
+/**
+ * Renders the real app on the emulators. Each call has its own Auth, with no stored sign-in. The screen is still,
+ * because the emulator resends every chunk on each change, and at 10 fps that saturates a slow test process.
+ */
+export function renderEmulatorApp({
+  device = createFakeDevice({ isAnimated: false }),
+  ...clientOptions
+} = {}) {
   return renderApp({ hubClient: createEmulatorHubClient(clientOptions), device });
 }
 

@@ -4,7 +4,7 @@ import { createMemoryFileStore } from '@dev/fakes/memoryFileStore';
 import { createFakeScreenCapture } from './fakeScreenCapture';
 
 /** Without `downloadBytes`, downloads use fetch. */
-export function createFakeDevice({ downloadBytes } = {}) {
+export function createFakeDevice({ downloadBytes, isAnimated } = {}) {
   const events = new EventEmitter();
 
   function addListener(eventName, listener) {
@@ -13,7 +13,7 @@ export function createFakeDevice({ downloadBytes } = {}) {
   }
 
   return {
-    ...createMemoryDevice(createFakeScreenCapture()),
+    ...createMemoryDevice(createFakeScreenCapture({ isAnimated })),
     fileStore: createMemoryFileStore(downloadBytes),
     fileSharing: {
       getViewerUri: jest.fn().mockResolvedValue(null),
