@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { collection, getDocsFromServer } from 'firebase/firestore';
+import { collection, connectFirestoreEmulator, getDocs, getFirestore } from 'firebase/firestore/lite';
+import { LOOPBACK_HOST, TEST_PORTS } from '@dev/emulators/ports';
 import { getChunksPath } from '@protocol/paths';
 import { renderEmulatorApp, renderJoinedApp } from '@tests/support/emulatorApp';
-import { startEmulatorClassItems } from '@tests/support/emulatorClass';
+import { startEmulatorClass } from '@tests/support/emulatorClass';
 import { getChunkImages } from '@tests/support/watchQueries';
 import { joinByQrCode, pressButton } from '@tests/support/renderApp';
 
@@ -12,8 +13,11 @@ async function acceptCapture() {
   await pressButton('開始分享');
 }
 
+/** Reads as the teacher over REST, so that polling adds no traffic to the teacher's listen stream. */
 async function readChunks({ session, classId }, { studentId }) {
-  const { docs } = await getDocsFromServer(collection(session.firestore, getChunksPath(classId, studentId)));
+  const firestore = getFirestore(session.firestore.app);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, TEST_PORTS.firestore);
+  const { docs } = await getDocs(collection(firestore, getChunksPath(classId, studentId)));
   return docs.map((snapshot) => snapshot.data());
 }
 

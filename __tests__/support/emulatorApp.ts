@@ -6,6 +6,8 @@ import { joinByQrCode, renderApp } from './renderApp';
 
 // These tests run in real time, and three missed heartbeats take up to 25 s.
 configure({ asyncUtilTimeout: 40_000 });
+// Under load the emulator can corrupt a gRPC stream, after which the teacher's SDK backs off for 60 s.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
 // The SDK logs every simulated outage.
 setLogLevel('silent');
 
