@@ -93,6 +93,7 @@ export const zhTW = {
     unreadMessages: '{{total}} 則未讀',
     noMessages: '有問題可以問老師',
     lastMessage: { teacher: '老師：{{text}}', student: '你：{{text}}' },
+    linksNotLoaded: '上課用的學習網站',
     linkCount: '老師分享了 {{total}} 個網站',
     identity: {
       title: '你是{{name}}嗎？',

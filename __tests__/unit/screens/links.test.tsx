@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { createFakeHub } from '@tests/support/fakeHub';
 import { renderJoinedFakeHubApp } from '@tests/support/fakeHubApp';
 import { pressButton } from '@tests/support/renderApp';
 
@@ -10,6 +12,18 @@ async function renderLinks(...links) {
   await act(async () => app.hub.publishLinks(...links));
   return app;
 }
+
+describe('the home tile', () => {
+  it('does not report an empty list before the list has loaded', async () => {
+    const hub = createFakeHub();
+    const { openConnection } = hub.client;
+    hub.client.openConnection = (options) => ({ ...openConnection(options), listenToLinks: () => noop });
+
+    await renderJoinedFakeHubApp({ hub });
+
+    expect(screen.getByRole('button', { name: /雲端連結/ })).toHaveTextContent(/上課用的學習網站/);
+  });
+});
 
 describe('the list', () => {
   it('has an empty state', async () => {

@@ -18,7 +18,7 @@ export function FeatureTiles({ classId }: { classId: string }): ReactNode {
   const { entries } = useNoteList();
   const { files } = useFileList();
   const { messages, unreadCount } = useThread();
-  const linkCount = useCloudLinks()?.length ?? 0;
+  const links = useCloudLinks();
   const isCapturing = useActiveCaptureId() !== null;
   const newFileCount = files.filter(
     (file) => file.classId === classId && file.status === 'done' && !file.isOpened,
@@ -30,6 +30,11 @@ export function FeatureTiles({ classId }: { classId: string }): ReactNode {
     if (!lastMessage) return t('classroom.noMessages');
     if (isCapturing) return t('messages.covered');
     return t(`classroom.lastMessage.${lastMessage.sender}`, { text: lastMessage.text });
+  }
+
+  function getLinkSummary(): string {
+    if (!links) return t('classroom.linksNotLoaded');
+    return links.length > 0 ? t('classroom.linkCount', { total: links.length }) : t('links.empty');
   }
 
   return (
@@ -60,7 +65,7 @@ export function FeatureTiles({ classId }: { classId: string }): ReactNode {
         icon="cloud"
         tone="info"
         title={t('links.title')}
-        summary={linkCount > 0 ? t('classroom.linkCount', { total: linkCount }) : t('links.empty')}
+        summary={getLinkSummary()}
         onPress={() => navigation.navigate('CloudLinks')}
       />
     </View>
