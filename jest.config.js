@@ -5,13 +5,18 @@ const moduleNameMapper = {
   '^@tests/(.*)$': '<rootDir>/__tests__/$1',
 };
 
+function getSupportPath(fileName) {
+  return `<rootDir>/__tests__/support/${fileName}`;
+}
+
 function createProject(displayName, testPattern) {
   return {
     displayName,
     testMatch: [`<rootDir>/__tests__/${testPattern}`],
     moduleNameMapper,
+    resolver: getSupportPath('resolver.cjs'),
     modulePathIgnorePatterns: ['<rootDir>/build/'],
-    setupFiles: ['<rootDir>/__tests__/support/setupHermes.cjs', '<rootDir>/__tests__/support/setupFetch.cjs'],
+    setupFiles: ['setupHermes.cjs', 'setupFetch.cjs', 'setupTimers.cjs'].map(getSupportPath),
   };
 }
 
@@ -20,8 +25,7 @@ function createNativeProject(displayName, testPattern, platform) {
   return {
     ...project,
     preset: `jest-expo/${platform}`,
-    resolver: '<rootDir>/__tests__/support/resolver.cjs',
-    setupFiles: [...project.setupFiles, '<rootDir>/__tests__/support/setupNative.cjs'],
+    setupFiles: [...project.setupFiles, getSupportPath('setupNative.cjs')],
   };
 }
 

@@ -1,4 +1,4 @@
-// These tests use a fake clock and hub. Fake timers break Firestore's gRPC channel, so they have their own file.
+// These tests use a fake clock and hub. Fake timers would stop Firestore's own timers, so they have their own file.
 import { screen } from '@testing-library/react-native';
 import { advanceAppTime, renderJoinedFakeHubApp } from '@tests/support/fakeHubApp';
 import { pressButton } from '@tests/support/renderApp';

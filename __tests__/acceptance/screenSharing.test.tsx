@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { collection, connectFirestoreEmulator, getDocs, getFirestore } from 'firebase/firestore/lite';
-import { LOOPBACK_HOST, TEST_PORTS } from '@dev/emulators/ports';
+import { collection, getDocs } from 'firebase/firestore';
 import { getChunksPath } from '@protocol/paths';
 import { renderEmulatorApp, renderJoinedApp } from '@tests/support/emulatorApp';
 import { startEmulatorClass } from '@tests/support/emulatorClass';
@@ -13,11 +12,8 @@ async function acceptCapture() {
   await pressButton('開始分享');
 }
 
-/** Reads as the teacher over REST, so that polling adds no traffic to the teacher's listen stream. */
 async function readChunks({ session, classId }, { studentId }) {
-  const firestore = getFirestore(session.firestore.app);
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, TEST_PORTS.firestore);
-  const { docs } = await getDocs(collection(firestore, getChunksPath(classId, studentId)));
+  const { docs } = await getDocs(collection(session.firestore, getChunksPath(classId, studentId)));
   return docs.map((snapshot) => snapshot.data());
 }
 

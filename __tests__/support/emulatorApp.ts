@@ -1,4 +1,4 @@
-import { configure, waitFor } from '@testing-library/react-native';
+import { configure, screen, waitFor } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { createEmulatorHubClient, startEmulatorClass } from './emulatorClass';
 import { createFakeDevice } from './fakeDevice';
@@ -6,8 +6,6 @@ import { joinByQrCode, renderApp } from './renderApp';
 
 // These tests run in real time, and three missed heartbeats take up to 25 s.
 configure({ asyncUtilTimeout: 40_000 });
-// Under load the emulator can corrupt a gRPC stream, after which the teacher's SDK backs off for 60 s.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
 // The SDK logs every simulated outage.
 setLogLevel('silent');
 
@@ -31,6 +29,8 @@ export async function renderJoinedApp(options) {
   const emulatorClass = await startEmulatorClass();
   const app = await renderEmulatorApp(options);
   await joinByQrCode(emulatorClass.qrText);
+  // On the emulator, a listener that is starting can miss a write. The link listener is the last one to start.
+  await screen.findByText('老師還沒有分享連結');
   await waitFor(() => expect(emulatorClass.getRoster()).toHaveLength(1));
   return { ...app, ...emulatorClass, student: emulatorClass.getRoster()[0] };
 }

@@ -1,9 +1,9 @@
 // jest-expo replaces fetch with a stub, and the Firebase SDK needs the real one.
 const nodeFetch = require('node:vm').runInThisContext('fetch');
 
-// Babel can block the event loop for longer than a server keeps an idle socket, whose reuse then fails.
-globalThis.fetch = (url, options = {}) => {
-  const headers = new Headers(options.headers);
-  headers.set('Connection', 'close');
-  return nodeFetch(url, { ...options, headers });
+// A reused socket can stall a Firestore long poll, or be closed by its server while Babel blocks the event loop.
+globalThis.fetch = (input, options) => {
+  const request = new Request(input, options);
+  request.headers.set('Connection', 'close');
+  return nodeFetch(request);
 };

@@ -36,7 +36,8 @@ export async function joinClass(page: Page, qrText: string, name: string, previe
   await page.goto(previewUrl);
   await scanCode(page, qrText);
   await submitName(page, name);
-  await waitForText(page, '已連線');
+  // On the emulator, a listener that is starting can miss a write. The link listener is the last one to start.
+  await waitForText(page, /老師還沒有分享連結|老師分享了 \d+ 個網站/);
 }
 
 export async function acceptCapture(page: Page) {
