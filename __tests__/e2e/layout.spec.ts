@@ -1,6 +1,6 @@
-import { getButton, getField, joinClass, pressButton } from './support/actions';
+import { getButton, getField, joinClass, pressButton, waitForText } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createSampleNotes, seedRecords } from './support/sampleData';
+import { createSampleFiles, createSampleNotes, seedRecords } from './support/sampleData';
 
 test('keeps a typed name in the rename sheet when the phone rotates', async ({ page }) => {
   await seedRecords(page, 'notes', createSampleNotes());
@@ -14,6 +14,21 @@ test('keeps a typed name in the rename sheet when the phone rotates', async ({ p
 
   await expect(getField(page, '新的名稱')).toBeInViewport();
   await expect(getField(page, '新的名稱')).toHaveValue('數線');
+});
+
+test('keeps the sheet of a failed operation open when the phone rotates', async ({ page }) => {
+  await seedRecords(page, 'files', createSampleFiles());
+  await page.goto('/');
+  await pressButton(page, '書包');
+  await page.getByRole('tab', { name: '檔案' }).click();
+  await pressButton(page, /^實驗紀錄表/);
+  await waitForText(page, '這個檔案打不開');
+  const portraitRow = await page.getByText('實驗紀錄表.docx').elementHandle();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await portraitRow.waitForElementState('hidden');
+
+  await expect(page.getByRole('dialog', { name: '這個檔案打不開' })).toBeVisible();
 });
 
 test('shows the exit button of a stalled relay above the note panel in a small window', async ({

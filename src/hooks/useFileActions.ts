@@ -1,28 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from '@/context/appContext';
 import type { ReceivedFile } from '@/services/models';
-import { useItemOperation, type ItemOperation } from './useItemOperation';
+import { useItemOperation } from './useItemOperation';
 
 export interface FileActions {
-  operation: ItemOperation;
   openFile(): void;
   shareFile(): void;
+  renameFile(baseName: string): void;
+  deleteFile(): void;
   retryDownload(): void;
 }
 
 export function useFileActions(file: ReceivedFile): FileActions {
   const { files, transfers } = useServices();
   const navigation = useNavigation();
-  const operation = useItemOperation();
+  const runOperation = useItemOperation();
 
   return {
-    operation,
     openFile: () =>
-      operation.runOperation('open', async () => {
+      runOperation('open', async () => {
         const viewerUri = await files.openFile(file);
         if (viewerUri) navigation.navigate('FileViewer', { file, viewerUri });
       }),
-    shareFile: () => operation.runOperation('share', () => files.shareFile(file)),
-    retryDownload: () => operation.runOperation('retry', async () => transfers.retryDownload(file)),
+    shareFile: () => runOperation('share', () => files.shareFile(file)),
+    renameFile: (baseName) => runOperation('rename', () => files.renameFile(file, baseName)),
+    deleteFile: () => runOperation('delete', () => files.deleteFile(file)),
+    retryDownload: () => runOperation('retry', async () => transfers.retryDownload(file)),
   };
 }

@@ -1,34 +1,25 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useAppContext } from '@/context/appContext';
+import { useShowOperationFailure, type ItemOperationName } from '@/context/operationFailureContext';
 
-export type ItemOperationName = 'open' | 'share' | 'rename' | 'delete' | 'retry';
+/** Ignored while another operation runs, so a double tap opens one share sheet. */
+type RunOperation = (name: ItemOperationName, operation: () => Promise<void>) => void;
 
-export interface ItemOperation {
-  failedOperation: ItemOperationName | null;
-  /** Ignored while another operation runs, so a double tap opens one share sheet. */
-  runOperation(name: ItemOperationName, operation: () => Promise<void>): void;
-  dismissFailure(): void;
-}
-
-export function useItemOperation(): ItemOperation {
+export function useItemOperation(): RunOperation {
   const { reportError } = useAppContext();
-  const [failedOperation, setFailedOperation] = useState<ItemOperationName | null>(null);
+  const showFailure = useShowOperationFailure();
   const isRunning = useRef(false);
 
-  return {
-    failedOperation,
-    async runOperation(name, operation) {
-      if (isRunning.current) return;
-      isRunning.current = true;
-      try {
-        await operation();
-      } catch (error) {
-        reportError(`schoolbag.${name}`, error);
-        setFailedOperation(name);
-      } finally {
-        isRunning.current = false;
-      }
-    },
-    dismissFailure: () => setFailedOperation(null),
+  return async (name, operation) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    try {
+      await operation();
+    } catch (error) {
+      reportError(`schoolbag.${name}`, error);
+      showFailure(name);
+    } finally {
+      isRunning.current = false;
+    }
   };
 }

@@ -7,6 +7,8 @@ import { ConsentSheet } from '@/components/capture/ConsentSheet';
 import { ConnectionAnnouncer } from '@/components/classroom/ConnectionAnnouncer';
 import { FloatingToasts } from '@/components/classroom/Toasts';
 import { OverlayHost } from '@/components/common/OverlayHost';
+import { OperationFailureSheet } from '@/components/schoolbag/OperationFailureSheet';
+import { OperationFailureContext, type ItemOperationName } from '@/context/operationFailureContext';
 import { IdentityOverlay } from '@/screens/IdentityOverlay';
 import { WatchOverlay } from '@/screens/WatchOverlay';
 import { usePalette } from '@/theme';
@@ -20,6 +22,7 @@ const INLINE_TOAST_ROUTES = ['Schoolbag', 'NoteEditor', 'Messages'];
 export function AppShell(): ReactNode {
   const { background } = usePalette();
   const [routeName, setRouteName] = useState('');
+  const [failedOperation, setFailedOperation] = useState<ItemOperationName | null>(null);
 
   return (
     <NavigationContainer
@@ -31,13 +34,21 @@ export function AppShell(): ReactNode {
         <CaptureBanner />
         {/* This provider measures the insets that remain after the banner and the keyboard. */}
         <SafeAreaProvider>
-          <OverlayHost>
-            <AppNavigator />
-            {!INLINE_TOAST_ROUTES.includes(routeName) && <FloatingToasts />}
-            <WatchOverlay />
-            <ConsentSheet />
-            <IdentityOverlay isInSchoolbag={SCHOOLBAG_ROUTES.includes(routeName)} />
-          </OverlayHost>
+          <OperationFailureContext value={setFailedOperation}>
+            <OverlayHost>
+              <AppNavigator />
+              {!INLINE_TOAST_ROUTES.includes(routeName) && <FloatingToasts />}
+              {failedOperation && (
+                <OperationFailureSheet
+                  operationName={failedOperation}
+                  onDismiss={() => setFailedOperation(null)}
+                />
+              )}
+              <WatchOverlay />
+              <ConsentSheet />
+              <IdentityOverlay isInSchoolbag={SCHOOLBAG_ROUTES.includes(routeName)} />
+            </OverlayHost>
+          </OperationFailureContext>
         </SafeAreaProvider>
       </KeyboardAvoidingView>
       <ConnectionAnnouncer />

@@ -5,7 +5,6 @@ import { IconButton } from '@/components/common/IconButton';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { StatusView } from '@/components/common/StatusView';
-import { OperationFailureSheet } from '@/components/schoolbag/OperationFailureSheet';
 import { useAppContext } from '@/context/appContext';
 import { useFileActions } from '@/hooks/useFileActions';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,7 +19,7 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactNod
   const { file, viewerUri } = route.params;
   const { t } = useTranslation();
   const { WebView } = useAppContext().views;
-  const { operation, shareFile } = useFileActions(file);
+  const { shareFile } = useFileActions(file);
   const [hasFailed, setHasFailed] = useState(false);
 
   return (
@@ -54,7 +53,6 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactNod
           onContentProcessDidTerminate={() => setHasFailed(true)}
         />
       )}
-      <OperationFailureSheet operation={operation} />
     </ScreenFrame>
   );
 }

@@ -15,7 +15,7 @@ export function CaptureNoticeToast(): ReactNode {
   const hasFailed = state.notice === 'failed';
   const body = t(`capture.notices.${state.notice}`);
   return (
-    <Toast announcement={body} autoDismiss={!hasFailed} onDismiss={capture.dismissNotice}>
+    <Toast summary={body} autoDismiss={!hasFailed} onDismiss={capture.dismissNotice}>
       <ListRow
         leading={
           hasFailed ? (

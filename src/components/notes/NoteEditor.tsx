@@ -16,7 +16,6 @@ import { Notice } from '../common/Notice';
 import { PageColumn } from '../common/PageColumn';
 import { UncontrolledInput } from '../common/UncontrolledInput';
 import { DeleteSheet } from '../schoolbag/DeleteSheet';
-import { OperationFailureSheet } from '../schoolbag/OperationFailureSheet';
 import { RichTextBody } from './RichTextBody';
 import { SaveStatus } from './SaveStatus';
 
@@ -32,13 +31,13 @@ export function NoteEditor({ draft, closeIcon, closeLabel, footer, onClose }: No
   const { t } = useTranslation();
   const styles = useStyles();
   const { note, status, hasSaveFailed, isTitleTooLong, isBodyTooLarge } = useNoteDraft(draft);
-  const operation = useItemOperation();
+  const runOperation = useItemOperation();
   const isHeightLimited = useIsHeightLimited();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   function handleDelete(): void {
     setIsConfirmingDelete(false);
-    operation.runOperation('delete', () => draft.deleteNote().then(onClose));
+    runOperation('delete', () => draft.deleteNote().then(onClose));
   }
 
   return (
@@ -87,7 +86,6 @@ export function NoteEditor({ draft, closeIcon, closeLabel, footer, onClose }: No
           onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
-      <OperationFailureSheet operation={operation} />
     </View>
   );
 }

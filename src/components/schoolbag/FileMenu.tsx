@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '@/context/appContext';
 import { useFileActions } from '@/hooks/useFileActions';
 import { useFileList } from '@/hooks/useSchoolbag';
 import type { ReceivedFile } from '@/services/models';
@@ -9,16 +8,14 @@ import { splitFileName } from '@/utils/fileNames';
 import { formatByteCount, joinDetails } from '@/utils/formatting';
 import { FileTypeIcon } from './FileTypeIcon';
 import { ItemMenu, type MenuAction } from './ItemMenu';
-import { OperationFailureSheet } from './OperationFailureSheet';
 
 const MAX_BASE_NAME_LENGTH = 200;
 
 export function FileMenu({ initialFile }: { initialFile: ReceivedFile }): ReactNode {
   const { t } = useTranslation();
-  const { files } = useServices();
   // A download can finish or fail while the menu is open.
   const file = useFileList().files.find(({ id }) => id === initialFile.id) ?? initialFile;
-  const { operation, openFile, shareFile, retryDownload } = useFileActions(file);
+  const { openFile, shareFile, renameFile, deleteFile, retryDownload } = useFileActions(file);
 
   function getActions(): MenuAction[] {
     if (canRetryDownload(file)) return [{ icon: 'refresh', label: t('files.retry'), onPress: retryDownload }];
@@ -30,18 +27,15 @@ export function FileMenu({ initialFile }: { initialFile: ReceivedFile }): ReactN
   }
 
   return (
-    <>
-      <ItemMenu
-        icon={<FileTypeIcon fileName={file.fileName} />}
-        name={file.fileName}
-        detail={joinDetails(formatByteCount(file.sizeBytes), file.className)}
-        actions={getActions()}
-        editableName={splitFileName(file.fileName).baseName}
-        maxNameLength={MAX_BASE_NAME_LENGTH}
-        onRename={(baseName) => operation.runOperation('rename', () => files.renameFile(file, baseName))}
-        onDelete={() => operation.runOperation('delete', () => files.deleteFile(file))}
-      />
-      <OperationFailureSheet operation={operation} />
-    </>
+    <ItemMenu
+      icon={<FileTypeIcon fileName={file.fileName} />}
+      name={file.fileName}
+      detail={joinDetails(formatByteCount(file.sizeBytes), file.className)}
+      actions={getActions()}
+      editableName={splitFileName(file.fileName).baseName}
+      maxNameLength={MAX_BASE_NAME_LENGTH}
+      onRename={renameFile}
+      onDelete={deleteFile}
+    />
   );
 }

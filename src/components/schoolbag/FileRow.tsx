@@ -10,12 +10,11 @@ import { FileMenu } from './FileMenu';
 import { FileTypeIcon } from './FileTypeIcon';
 import { MenuButton } from './MenuButton';
 import { useShowMenu } from './MenuHost';
-import { OperationFailureSheet } from './OperationFailureSheet';
 import { RetryBadge } from './RetryBadge';
 
 export const FileRow = memo(function FileRow({ file }: { file: ReceivedFile }) {
   const showMenu = useShowMenu();
-  const { operation, openFile, retryDownload } = useFileActions(file);
+  const { openFile, retryDownload } = useFileActions(file);
 
   function openMenu(): void {
     showMenu(<FileMenu initialFile={file} />);
@@ -45,7 +44,6 @@ export const FileRow = memo(function FileRow({ file }: { file: ReceivedFile }) {
           <DownloadStatus file={file} />
         )}
       </ListRow>
-      <OperationFailureSheet operation={operation} />
     </Card>
   );
 });

@@ -12,7 +12,6 @@ import { ListRow, RowDetail } from '../common/ListRow';
 import { Toast } from '../common/Toast';
 import { DownloadStatus } from './DownloadStatus';
 import { FileTypeIcon } from './FileTypeIcon';
-import { OperationFailureSheet } from './OperationFailureSheet';
 import { RetryBadge } from './RetryBadge';
 
 /** One toast for all incoming files. It shows the running download, else a failure, else the last file saved. */
@@ -35,7 +34,7 @@ interface FileToastProps {
 function FileToast({ file, savedCount, totalCount }: FileToastProps): ReactNode {
   const { t } = useTranslation();
   const { dismissToast } = useServices().transfers;
-  const { operation, openFile, retryDownload } = useFileActions(file);
+  const { openFile, retryDownload } = useFileActions(file);
   const isDone = file.status === 'done';
   const statusText = file.failureReason
     ? t(`files.failures.${file.failureReason}`)
@@ -43,11 +42,7 @@ function FileToast({ file, savedCount, totalCount }: FileToastProps): ReactNode 
   const handleRetry = canRetryDownload(file) ? retryDownload : undefined;
 
   return (
-    <Toast
-      announcement={`${file.fileName} ${statusText}`}
-      autoDismiss={isDone && !operation.failedOperation}
-      onDismiss={dismissToast}
-    >
+    <Toast summary={joinDetails(statusText, file.fileName)} autoDismiss={isDone} onDismiss={dismissToast}>
       <ListRow
         leading={<FileTypeIcon fileName={file.fileName} />}
         title={file.fileName}
@@ -65,7 +60,6 @@ function FileToast({ file, savedCount, totalCount }: FileToastProps): ReactNode 
           </AppText>
         )}
       </ListRow>
-      <OperationFailureSheet operation={operation} />
     </Toast>
   );
 }

@@ -6,7 +6,6 @@ import type { Note } from '@/services/models';
 import { MAX_TITLE_LENGTH } from '@/services/notes/noteDraft';
 import { getNoteTitle } from '@/services/notes/noteService';
 import { ItemMenu } from './ItemMenu';
-import { OperationFailureSheet } from './OperationFailureSheet';
 
 interface NoteMenuProps {
   note: Note;
@@ -18,27 +17,24 @@ interface NoteMenuProps {
 export function NoteMenu({ note, icon, detail, onEdit }: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
   const { notes } = useServices();
-  const operation = useItemOperation();
+  const runOperation = useItemOperation();
   return (
-    <>
-      <ItemMenu
-        icon={icon}
-        name={getNoteTitle(note)}
-        detail={detail}
-        actions={[
-          { icon: 'create-outline', label: t('notes.edit'), onPress: onEdit },
-          {
-            icon: 'share-outline',
-            label: t('notes.export'),
-            onPress: () => operation.runOperation('share', () => notes.exportNote(note)),
-          },
-        ]}
-        editableName={note.title}
-        maxNameLength={MAX_TITLE_LENGTH}
-        onRename={(title) => void notes.saveNote({ ...note, title })}
-        onDelete={() => operation.runOperation('delete', () => notes.deleteNote(note.id))}
-      />
-      <OperationFailureSheet operation={operation} />
-    </>
+    <ItemMenu
+      icon={icon}
+      name={getNoteTitle(note)}
+      detail={detail}
+      actions={[
+        { icon: 'create-outline', label: t('notes.edit'), onPress: onEdit },
+        {
+          icon: 'share-outline',
+          label: t('notes.export'),
+          onPress: () => runOperation('share', () => notes.exportNote(note)),
+        },
+      ]}
+      editableName={note.title}
+      maxNameLength={MAX_TITLE_LENGTH}
+      onRename={(title) => void notes.saveNote({ ...note, title })}
+      onDelete={() => runOperation('delete', () => notes.deleteNote(note.id))}
+    />
   );
 }
