@@ -1,7 +1,11 @@
 import { MAX_CHUNK_COUNT } from '@protocol/limits';
 import { MOTION_MAX_DIMENSION } from './frameSettings';
 
-export const DEFAULT_CHUNK_SIZE: ChunkSize = { chunkWidth: 320, chunkHeight: 160 };
+/** Chunks are wider than they are tall, because writing and typing advance along a line. */
+const MIN_CHUNK_WIDTH = 320;
+const MAX_CHUNK_WIDTH = 400;
+/** Below this many pixels, the added JPEG headers and document writes outweigh the saving. */
+const MIN_CHUNK_AREA = 320 * 160;
 /** Chunks that align with JPEG blocks compress to the same pixels as a whole frame, so they show no seam. */
 const JPEG_BLOCK_SIZE = 16;
 /** Motion rewrites most chunks, and each costs a JPEG header, a write and a read per watcher, so it uses only three. */
@@ -22,18 +26,20 @@ export interface Rectangle extends FrameSize {
   y: number;
 }
 
-function getRowHeight(frameHeight: number, rowCount: number): number {
-  return Math.ceil(frameHeight / rowCount / JPEG_BLOCK_SIZE) * JPEG_BLOCK_SIZE;
+function roundUpToBlock(length: number): number {
+  return Math.ceil(length / JPEG_BLOCK_SIZE) * JPEG_BLOCK_SIZE;
 }
 
-/** Strips for a reduced frame. Otherwise the default size, made taller where a frame would exceed MAX_CHUNK_COUNT. */
+/** Strips for a reduced frame. Otherwise the fewest columns, which leaves the most rows within MAX_CHUNK_COUNT. */
 export function getChunkSize({ width, height }: FrameSize): ChunkSize {
   if (Math.max(width, height) <= MOTION_MAX_DIMENSION) {
-    return { chunkWidth: MOTION_MAX_DIMENSION, chunkHeight: getRowHeight(height, MOTION_STRIP_COUNT) };
+    return { chunkWidth: MOTION_MAX_DIMENSION, chunkHeight: roundUpToBlock(height / MOTION_STRIP_COUNT) };
   }
-  const { chunkWidth, chunkHeight } = DEFAULT_CHUNK_SIZE;
-  const maxRowCount = Math.floor(MAX_CHUNK_COUNT / Math.ceil(width / chunkWidth));
-  return { chunkWidth, chunkHeight: Math.max(chunkHeight, getRowHeight(height, maxRowCount)) };
+  const columnCount = Math.ceil(width / MAX_CHUNK_WIDTH);
+  const maxRowCount = Math.floor(MAX_CHUNK_COUNT / columnCount);
+  const chunkWidth = roundUpToBlock(Math.max(MIN_CHUNK_WIDTH, width / columnCount));
+  const chunkHeight = roundUpToBlock(Math.max(MIN_CHUNK_AREA / chunkWidth, height / maxRowCount));
+  return { chunkWidth, chunkHeight };
 }
 
 /** The row-major grid. The last column and row are clamped to the frame. */

@@ -1,6 +1,6 @@
 import { isEqual, sumBy, zipWith } from 'es-toolkit';
 import type { ScreenCapture } from '@/device/screenCapture';
-import { DEFAULT_CHUNK_SIZE, getChunkRectangles, getChunkSize } from './chunkGrid';
+import { getChunkRectangles, getChunkSize } from './chunkGrid';
 import { getByteCount, getChangedChunks, hasSameSize, type Frame } from './frame';
 import { JPEG_QUALITY, MOTION_MAX_DIMENSION } from './frameSettings';
 import { createMotionDetector, type FrameChange } from './motionDetector';
@@ -18,7 +18,7 @@ function measureChange(previousFrame: Frame, frame: Frame): FrameChange {
 
 /** Returns a function that captures at one resolution, and resolves null when the screen is unchanged. */
 function createFrameReader(screenCapture: ScreenCapture, maxDimension: number): () => Promise<Frame | null> {
-  let chunkSize = DEFAULT_CHUNK_SIZE;
+  let chunkSize = getChunkSize({ width: maxDimension, height: maxDimension });
 
   return async function readFrame(): Promise<Frame | null> {
     const captured = await screenCapture.captureFrame({ maxDimension, quality: JPEG_QUALITY, ...chunkSize });

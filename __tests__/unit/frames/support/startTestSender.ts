@@ -30,7 +30,8 @@ export async function startTestSender({
   }
 
   const channel = {
-    writeChunks: jest.fn((chunks) => {
+    writeChunks: jest.fn((chunks, obsoleteChunkIds) => {
+      obsoleteChunkIds.forEach((id) => documentsById.delete(id));
       chunks.forEach((chunk) => documentsById.set(chunk.id, chunk));
       return acknowledgeWrite();
     }),
