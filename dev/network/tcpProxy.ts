@@ -5,6 +5,8 @@ import { LOOPBACK_HOST } from '@dev/emulators/ports';
 
 export interface TcpProxyOptions {
   targetPort: number;
+  /** Defaults to a free loopback port. */
+  listenAddress?: { host: string; port: number };
   /** Each factory is called once per connection, and its stream carries that direction's bytes. */
   createUplink?(): Duplex;
   createDownlink?(): Duplex;
@@ -24,9 +26,10 @@ function createPassThrough(): Duplex {
   return new PassThrough();
 }
 
-/** Forwards a free loopback port to `targetPort` on loopback. */
+/** Forwards `listenAddress` to `targetPort` on loopback. */
 export async function startTcpProxy({
   targetPort,
+  listenAddress = { host: LOOPBACK_HOST, port: 0 },
   createUplink = createPassThrough,
   createDownlink = createPassThrough,
 }: TcpProxyOptions): Promise<TcpProxy> {
@@ -37,7 +40,7 @@ export async function startTcpProxy({
     // On an error pipeline() destroys both sockets.
     pipeline(client, createUplink(), target, createDownlink(), client, () => clients.delete(client));
   });
-  await once(server.listen({ host: LOOPBACK_HOST, port: 0 }), 'listening');
+  await once(server.listen(listenAddress), 'listening');
 
   function resetConnections(): void {
     clients.forEach((client) => client.resetAndDestroy());

@@ -3,8 +3,9 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 import { LOOPBACK_HOST, TEST_EMULATOR_ENVIRONMENT, TEST_EMULATORS, TEST_PORTS } from '@dev/emulators/ports';
 import { prepareBackendServers } from './backendServers';
+import { runScript } from './runScript';
 import { seedHubClass } from './seed';
-import { OFFLINE_ENVIRONMENT, runScript, runWithServers, stopProcesses, waitForExit } from './supervisor';
+import { OFFLINE_ENVIRONMENT, runWithServers, stopProcesses, waitForExit } from './supervisor';
 import { warmUpFunctions } from './warmUp';
 
 const OUTPUT_DIRECTORY = 'build/test-servers';

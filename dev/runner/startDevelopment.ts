@@ -7,8 +7,9 @@ import waitOn from 'wait-on';
 import { DEV_PORTS, LOOPBACK_HOST } from '@dev/emulators/ports';
 import type { TeacherClass } from '@dev/hub/client/teacherSession';
 import { prepareBackendServers } from './backendServers';
+import { runScript } from './runScript';
 import { seedHubClass } from './seed';
-import { runScript, runWithServers, STARTUP_TIMEOUT_MS, type ServerProcess } from './supervisor';
+import { runWithServers, STARTUP_TIMEOUT_MS, type ServerProcess } from './supervisor';
 import { warmUpFunctions } from './warmUp';
 
 const OUTPUT_DIRECTORY = 'build/dev-servers';

@@ -1,3 +1,4 @@
+import { formatElapsedTime } from '@/utils/formatting';
 import { drawLines, SANS_FONT, STATUS_BAR_HEIGHT } from './drawing';
 import { createHandwritingScene } from './handwritingScene';
 import { createMotionScene } from './motionScene';
@@ -33,10 +34,7 @@ const SCENE_FACTORIES: Record<SceneName, SceneFactory> = {
 const BANNER_HEIGHT = 32;
 
 function drawBanner(context: SceneContext, { width }: Viewport, frameIndex: number): void {
-  const elapsedSeconds = Math.floor(frameIndex / SCENE_FRAME_RATE);
-  const timerText = [Math.floor(elapsedSeconds / 60), elapsedSeconds % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  const timerText = formatElapsedTime(Math.floor(frameIndex / SCENE_FRAME_RATE));
   context.fillStyle = '#c62828';
   context.fillRect(0, STATUS_BAR_HEIGHT, width, BANNER_HEIGHT);
   drawLines(context, [`● 螢幕分享中　${timerText}`], width / 2, STATUS_BAR_HEIGHT, {
