@@ -24,7 +24,7 @@ export interface FrameOptions {
 export interface CapturedFrame {
   width: number;
   height: number;
-  /** A row-major grid of base64 JPEGs. The last column and row are clamped to the frame. */
+  /** A row-major grid of base64 JPEGs, upright and in sRGB. The last column and row are clamped to the frame. */
   chunks: string[];
 }
 

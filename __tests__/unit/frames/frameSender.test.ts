@@ -76,6 +76,20 @@ describe('batches', () => {
     expect(sender.getLastBatch()).toMatchObject([{ id: '0', sequenceNumber: 2, requestId: 'request-1' }]);
   });
 
+  it('writes a chunk without its JPEG metadata', async () => {
+    const sender = await startTestSender({ width: 640, height: 160 });
+    const jpegBase64 = btoa('\xff\xd8\xff\xe2\x00\x05ICCimage');
+    sender.screen.captureFrame.mockResolvedValue({
+      width: 640,
+      height: 160,
+      chunks: [jpegBase64, jpegBase64],
+    });
+
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(atob(sender.getLastBatch()[0].jpegBase64)).toBe('\xff\xd8image');
+  });
+
   it('writes no chunk for a still screen', async () => {
     const sender = await startTestSender({ isAnimated: false });
 

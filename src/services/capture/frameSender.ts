@@ -8,6 +8,7 @@ import { createBitrateLimiter } from './bitrateLimiter';
 import { getByteCount, getChangedChunks, getObsoleteChunkIds, type Frame } from './frame';
 import { FRAME_SETTINGS, FRAME_STATUS_INTERVAL_MS } from './frameSettings';
 import { createFrameSource } from './frameSource';
+import { removeJpegMetadata } from './jpegMetadata';
 import { createWriteWindow } from './writeWindow';
 
 /** Native capture ends after 20 s without a pull, so a closed write window must not suspend pulls for longer. */
@@ -33,7 +34,10 @@ export function startFrameSender(options: FrameSenderOptions): Unsubscribe {
   let pulledAt = performance.now();
 
   function writeFrame(frame: Frame): void {
-    const changedChunks = getChangedChunks(sentFrame, frame);
+    const changedChunks = getChangedChunks(sentFrame, frame).map((chunk) => ({
+      ...chunk,
+      jpegBase64: removeJpegMetadata(chunk.jpegBase64),
+    }));
     const byteCount = getByteCount(changedChunks);
     if (changedChunks.length === 0 || !bitrateLimiter.tryConsume(byteCount)) return;
     sequenceNumber += 1;

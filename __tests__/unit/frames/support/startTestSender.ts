@@ -2,8 +2,8 @@ import { startFrameSender } from '@/services/capture/frameSender';
 import { assembleFrame } from '@/services/relay/assembleFrame';
 import { createFakeScreenCapture } from '@tests/support/fakeScreenCapture';
 
-/** The base64 length of a page of dense text. */
-const DENSE_BYTES_PER_PIXEL = 0.2;
+/** The JPEG size of a page of dense text. */
+const DENSE_BYTES_PER_PIXEL = 0.15;
 
 /**
  * Starts a sender and lets it pull its first frame. With `isDense`, chunks have a realistic size, and
@@ -25,7 +25,7 @@ export async function startTestSender({
     const chunkLength = (frame.width * frame.height * DENSE_BYTES_PER_PIXEL) / frame.chunks.length;
     return {
       ...frame,
-      chunks: frame.chunks.map((chunk) => `${scrollOffset}${chunk}`.padEnd(chunkLength, 'A')),
+      chunks: frame.chunks.map((chunk) => btoa(`${scrollOffset}${chunk}`.padEnd(chunkLength))),
     };
   }
 
