@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/appContext';
 import { useCaptureState } from '@/hooks/useCapture';
+import { joinDetails } from '@/utils/formatting';
 import { IconBox } from '../common/IconBox';
 import { ListRow, RowDetail } from '../common/ListRow';
 import { Toast } from '../common/Toast';
@@ -13,9 +14,10 @@ export function CaptureNoticeToast(): ReactNode {
   if (state.status !== 'idle' || !state.notice) return null;
 
   const hasFailed = state.notice === 'failed';
+  const title = t(hasFailed ? 'capture.failed' : 'capture.stopped');
   const body = t(`capture.notices.${state.notice}`);
   return (
-    <Toast summary={body} autoDismiss={!hasFailed} onDismiss={capture.dismissNotice}>
+    <Toast summary={joinDetails(title, body)} autoDismiss={!hasFailed} onDismiss={capture.dismissNotice}>
       <ListRow
         leading={
           hasFailed ? (
@@ -24,7 +26,7 @@ export function CaptureNoticeToast(): ReactNode {
             <IconBox icon="stop-circle" tone="warning" />
           )
         }
-        title={t(hasFailed ? 'capture.failed' : 'capture.stopped')}
+        title={title}
       >
         <RowDetail>{body}</RowDetail>
       </ListRow>

@@ -27,7 +27,7 @@ export function Viewfinder(): ReactNode {
       <View style={[styles.caption, error && styles.errorCaption]}>
         {isLookingUp && <Spinner color="onDark" />}
         {error && <Icon name="alert-circle" size={18} color="onDark" />}
-        <AppText bold size="small" color="onDark" style={styles.captionText}>
+        <AppText bold centered size="small" color="onDark" style={styles.captionText}>
           {caption}
         </AppText>
       </View>
