@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { collection, getDocs } from 'firebase/firestore';
 import { getChunksPath } from '@protocol/paths';
-import { renderEmulatorApp, renderJoinedApp } from '@tests/support/emulatorApp';
+import { renderEmulatorApp, renderJoinedApp, waitForListeners } from '@tests/support/emulatorApp';
 import { startEmulatorClass } from '@tests/support/emulatorClass';
 import { getChunkImages } from '@tests/support/watchQueries';
 import { joinByQrCode, pressButton } from '@tests/support/renderApp';
@@ -100,6 +100,7 @@ describe('acceptance check 8: watching a relay', () => {
     await acceptCapture();
     await renderEmulatorApp();
     await joinByQrCode(qrText, '小美');
+    await waitForListeners();
     await teacher.sendCommand({
       type: 'relay_start',
       payload: { requestId: 'request-1', presenterId: student.studentId, presenterName: '小明' },

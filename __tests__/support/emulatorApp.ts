@@ -25,12 +25,16 @@ export function renderEmulatorApp({
   return renderApp({ hubClient: createEmulatorHubClient(clientOptions), device });
 }
 
+/** On the emulator, a listener that is starting can miss a write. The link listener is the last one to start. */
+export async function waitForListeners() {
+  await screen.findByText('老師還沒有分享連結');
+}
+
 export async function renderJoinedApp(options) {
   const emulatorClass = await startEmulatorClass();
   const app = await renderEmulatorApp(options);
   await joinByQrCode(emulatorClass.qrText);
-  // On the emulator, a listener that is starting can miss a write. The link listener is the last one to start.
-  await screen.findByText('老師還沒有分享連結');
+  await waitForListeners();
   await waitFor(() => expect(emulatorClass.getRoster()).toHaveLength(1));
   return { ...app, ...emulatorClass, student: emulatorClass.getRoster()[0] };
 }
