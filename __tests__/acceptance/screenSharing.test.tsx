@@ -17,13 +17,17 @@ async function readChunks({ session, classId }, { studentId }) {
   return docs.map((snapshot) => snapshot.data());
 }
 
+function waitForStoredFrame(app) {
+  return waitFor(async () => expect(await readChunks(app, app.student)).not.toHaveLength(0));
+}
+
 describe('acceptance check 5: presenter capture', () => {
   async function startPresenting() {
     const app = await renderJoinedApp();
     const readOwnChunks = () => readChunks(app, app.student);
     const request = await app.teacher.startPresenter(app.student);
     await acceptCapture();
-    await waitFor(async () => expect(await readOwnChunks()).not.toHaveLength(0));
+    await waitForStoredFrame(app);
     return { ...app, request, readOwnChunks };
   }
 
@@ -91,13 +95,15 @@ describe('acceptance check 7: demo with six students', () => {
 
 describe('acceptance check 8: watching a relay', () => {
   async function startWatching() {
-    const { teacher, student, qrText } = await renderJoinedApp();
+    const presenterApp = await renderJoinedApp();
+    const { teacher, student, qrText } = presenterApp;
     const request = { requestId: 'request-1', mode: 'presenting', recipientIds: [student.studentId] };
     await teacher.sendCommand(
       { type: 'capture_start', payload: { requestId: 'request-1', mode: 'presenting' } },
       student.studentId,
     );
     await acceptCapture();
+    await waitForStoredFrame(presenterApp);
     await renderEmulatorApp();
     await joinByQrCode(qrText, '小美');
     await waitForListeners();
