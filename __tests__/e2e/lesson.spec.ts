@@ -80,10 +80,12 @@ test('a whole lesson leaves its notes and files in the schoolbag', async ({
     await expect(getText(page, '小美 正在分享')).toBeHidden();
   });
 
-  await test.step('lose the network and reconnect', async () => {
+  await test.step('lose the network, reconnect and receive the changes', async () => {
     await disconnectNetwork(page);
+    await testClass.teacher.publishLinks([]);
     await page.context().setOffline(false);
     await expect(getText(page, '已連線')).toBeVisible();
+    await expect(getText(page, '老師還沒有分享連結')).toBeVisible();
   });
 
   await test.step('present', async () => {

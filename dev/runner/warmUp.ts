@@ -21,6 +21,8 @@ function waitForFunctions({ host, ports }: EmulatorAddress): Promise<void> {
 async function callEveryFunction(testClass: TestClass): Promise<void> {
   const { session, teacher, classId, joinCode } = testClass;
   const joinSecret = crypto.randomUUID();
+  // The roster's listeners start before the kick, because on the emulator a starting listener can miss a write.
+  await new Promise((resolve) => teacher.observeRoster(resolve));
   await session.callFunction('findClass', { classId, joinCode });
   const { studentId } = await session.callFunction('joinClass', {
     classId,

@@ -32,7 +32,7 @@ async function startStudent(
   remoteCapture: Remote<ScreenCapture>,
 ): Promise<void> {
   const reportError = createErrorReporter((report) => console.warn(name, report));
-  const { capture, join } = await startServices({
+  const { capture, join, links } = await startServices({
     device: createMemoryDevice(adaptRemoteCapture(remoteCapture)),
     hub: createFirebaseHubClient(createEmulatorClient(address), reportError),
     reportError,
@@ -42,6 +42,8 @@ async function startStudent(
   });
   const joinError = await join.joinClass(teacherClass, name);
   if (joinError) throw new Error(`joinClass failed for name=${name}: ${joinError}`);
+  // The link listener is the last one to start, so its first snapshot means that the student can receive commands.
+  await new Promise((resolve) => links.store.subscribe(resolve));
 }
 
 export type StartStudent = (options: StudentOptions, screenCapture: ScreenCapture) => Promise<void>;
