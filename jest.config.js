@@ -16,7 +16,7 @@ function createProject(displayName, testPattern) {
     moduleNameMapper,
     resolver: getSupportPath('resolver.cjs'),
     modulePathIgnorePatterns: ['<rootDir>/build/'],
-    setupFiles: ['setupHermes.cjs', 'setupFetch.cjs', 'setupTimers.cjs'].map(getSupportPath),
+    setupFiles: ['setupHermes.cjs', 'setupFetch.cjs'].map(getSupportPath),
   };
 }
 
@@ -29,6 +29,10 @@ function createNativeProject(displayName, testPattern, platform) {
   };
 }
 
+function addEmulatorSetup(project) {
+  return { ...project, setupFiles: [...project.setupFiles, getSupportPath('setupTimers.cjs')] };
+}
+
 module.exports = {
   testTimeout: 90_000,
   // Each React Native test file stays in memory, so a worker is restarted before garbage collection slows it.
@@ -36,9 +40,9 @@ module.exports = {
   projects: [
     createProject('unit', 'unit/**/*.test.ts'),
     createNativeProject('unit-native', 'unit/**/*.test.tsx', 'ios'),
-    createProject('backend', 'backend/**/*.test.ts'),
-    createProject('storage-rules', 'storage-rules/**/*.test.ts'),
-    createNativeProject('acceptance-ios', 'acceptance/**/*.test.tsx', 'ios'),
-    createNativeProject('acceptance-android', 'acceptance/**/*.test.tsx', 'android'),
+    addEmulatorSetup(createProject('backend', 'backend/**/*.test.ts')),
+    addEmulatorSetup(createProject('storage-rules', 'storage-rules/**/*.test.ts')),
+    addEmulatorSetup(createNativeProject('acceptance-ios', 'acceptance/**/*.test.tsx', 'ios')),
+    addEmulatorSetup(createNativeProject('acceptance-android', 'acceptance/**/*.test.tsx', 'android')),
   ],
 };

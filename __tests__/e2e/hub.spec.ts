@@ -3,7 +3,8 @@ import { expect, test } from './support/fixtures';
 
 test('shows six simulated students side by side in a demo', async ({ hub }) => {
   await pressButton(hub, '加入 6 位模擬學生');
-  await expect(getText(hub, '重設模擬學生')).toBeVisible({ timeout: 60_000 });
+  await expect(getText(hub, '6 人')).toBeVisible({ timeout: 60_000 });
+  await waitForText(hub, '重設模擬學生');
 
   await pressButton(hub, '開始多人示範');
 

@@ -1,6 +1,6 @@
 import { getButton, getField, joinClass, pressButton, waitForText } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createSampleFiles, createSampleNotes, seedRecords } from './support/sampleData';
+import { createOutgoingFile, createSampleFiles, createSampleNotes, seedRecords } from './support/sampleData';
 
 test('keeps a typed name in the rename sheet when the phone rotates', async ({ page }) => {
   await seedRecords(page, 'notes', createSampleNotes());
@@ -29,6 +29,16 @@ test('keeps the sheet of a failed operation open when the phone rotates', async 
   await portraitRow.waitForElementState('hidden');
 
   await expect(page.getByRole('dialog', { name: '這個檔案打不開' })).toBeVisible();
+});
+
+test('reduces a toast to its summary at 200% text in a short window', async ({ page, testClass }) => {
+  await joinClass(page, testClass.qrText, '小明', '/?fontScale=2&freeBytes=0');
+  await page.setViewportSize({ width: 390, height: 460 });
+
+  await testClass.teacher.sendFile(createOutgoingFile('講義.pdf'));
+
+  const toast = page.getByRole('status').filter({ has: getButton(page, '關閉') });
+  await expect(toast).toContainText('平板空間不夠，請先刪除一些檔案・講義.pdf');
 });
 
 test('shows the exit button of a stalled relay above the note panel in a small window', async ({

@@ -10,6 +10,8 @@ test('links before the first snapshot', async ({ page, previewUrl, testClass, ca
   await suspendTimeouts(page);
   await scanCode(page, testClass.qrText);
   await submitName(page, '小明');
+  await captureState('classroom-connecting', '上課用的學習網站');
+
   await pressButton(page, /^雲端連結/);
   await captureState('links-loading', '雲端連結');
 });

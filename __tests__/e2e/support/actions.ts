@@ -1,6 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { RosterEntry } from '@dev/hub/client/classObserver';
 import type { TestClass } from '@dev/hub/testClass';
+import { getButton, getField, pressButton } from '@dev/pageControls';
+
+export { getButton, getField, pressButton };
 
 /** The screens below the current one stay in the DOM, so the match is restricted to visible text. */
 export function getText(page: Page, text: string | RegExp) {
@@ -9,18 +12,6 @@ export function getText(page: Page, text: string | RegExp) {
 
 export async function waitForText(page: Page, text: string | RegExp) {
   await expect(getText(page, text)).toBeVisible();
-}
-
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export async function pressButton(scope: Page | Locator, name: string | RegExp) {
-  await getButton(scope, name).click();
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name });
 }
 
 export async function scanCode(page: Page, qrText: string) {
@@ -36,6 +27,7 @@ export async function joinClass(page: Page, qrText: string, name: string, previe
   await page.goto(previewUrl);
   await scanCode(page, qrText);
   await submitName(page, name);
+  await waitForText(page, '已連線');
   // On the emulator, a listener that is starting can miss a write. The link listener is the last one to start.
   await waitForText(page, /老師還沒有分享連結|老師分享了 \d+ 個網站/);
 }

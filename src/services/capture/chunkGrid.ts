@@ -4,7 +4,7 @@ import { MOTION_MAX_DIMENSION } from './frameSettings';
 /** Chunks are wider than they are tall, because writing and typing advance along a line. */
 const MIN_CHUNK_WIDTH = 320;
 const MAX_CHUNK_WIDTH = 400;
-/** Below this many pixels, the added JPEG headers and document writes outweigh the saving. */
+/** In pixels. Smaller chunks save few bytes, and need more document writes. */
 const MIN_CHUNK_AREA = 320 * 160;
 /** Chunks that align with JPEG blocks compress to the same pixels as a whole frame, so they show no seam. */
 const JPEG_BLOCK_SIZE = 16;

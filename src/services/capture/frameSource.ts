@@ -18,6 +18,7 @@ function measureChange(previousFrame: Frame, frame: Frame): FrameChange {
 
 /** Returns a function that captures at one resolution, and resolves null when the screen is unchanged. */
 function createFrameReader(screenCapture: ScreenCapture, maxDimension: number): () => Promise<Frame | null> {
+  // Any valid size serves for the first capture, which reports the frame size.
   let chunkSize = getChunkSize({ width: maxDimension, height: maxDimension });
 
   return async function readFrame(): Promise<Frame | null> {

@@ -1,0 +1,13 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return getButton(scope, name).click();
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name });
+}
